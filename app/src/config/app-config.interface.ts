@@ -1,0 +1,4 @@
+export interface AppConfig {
+  serverUrl: string;
+  version: string;
+}

@@ -1,0 +1,54 @@
+import * as z from 'zod';
+import {
+  between,
+  id,
+  instant,
+  latitude,
+  longitude,
+  timestamp,
+} from './primitives';
+
+export const MAX_POSITIONS_PER_BATCH = 5000;
+
+export const positionInput = z.object({
+  tripId: id.nullish(),
+  lat: latitude,
+  lng: longitude,
+  speedMps: between(0, 1000).nullish(),
+  heading: between(0, 360).nullish(),
+  recordedAt: instant,
+});
+export type PositionInput = z.output<typeof positionInput>;
+
+/** A bad row reads as null, so that it cannot hold up the rest. */
+export const positionBatch = z.object({
+  positions: z
+    .array(positionInput.nullable().catch(null))
+    .max(
+      MAX_POSITIONS_PER_BATCH,
+      `Send at most ${MAX_POSITIONS_PER_BATCH} at a time`,
+    ),
+});
+
+export const positionReceipt = z.object({
+  stored: z.number(),
+  duplicates: z.number().describe('Already stored for this driver and time'),
+  skipped: z
+    .number()
+    .describe('Invalid, or for a trip the driver never accepted'),
+});
+export type PositionReceipt = z.infer<typeof positionReceipt>;
+
+export const vehiclePosition = z
+  .object({
+    id: z.string(),
+    driverId: z.string(),
+    tripId: z.string().nullable(),
+    lat: z.number(),
+    lng: z.number(),
+    speedMps: z.number().nullable(),
+    heading: z.number().nullable(),
+    recordedAt: timestamp,
+  })
+  .meta({ id: 'VehiclePosition' });
+export type VehiclePosition = z.infer<typeof vehiclePosition>;

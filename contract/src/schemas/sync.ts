@@ -1,0 +1,26 @@
+import * as z from 'zod';
+import { company, user } from './account';
+import { alert } from './alert';
+import { messageTemplate } from './message';
+import { trip } from './trip';
+
+export const syncReply = z.object({
+  cursor: z.string(),
+  reset: z
+    .boolean()
+    .describe(
+      'A snapshot: every open trip, the latest past ones and recent alerts',
+    ),
+  trips: z.array(trip),
+  removedTripIds: z.array(z.string()),
+  alerts: z.array(alert).describe('Oldest first'),
+  user: user.optional(),
+  company: company.optional(),
+  templates: z.array(messageTemplate).optional(),
+  pastCursor: z
+    .string()
+    .nullable()
+    .optional()
+    .describe('In a snapshot: where `GET /trips?tab=past` goes on'),
+});
+export type SyncReply = z.infer<typeof syncReply>;

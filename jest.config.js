@@ -1,0 +1,44 @@
+const ESM_ONLY = 'jose|uuid|immer|@reduxjs|react-redux|@gorhom|@mapbox|pbf';
+
+const node = {
+  displayName: 'node',
+  testMatch: ['<rootDir>/{contract,server,dev,test}/**/*.test.ts'],
+  globalSetup: '<rootDir>/test/support/check-database.ts',
+  transform: {
+    '\\.[jt]sx?$': [
+      '@swc/jest',
+      {
+        jsc: {
+          target: 'es2022',
+          parser: { syntax: 'typescript', decorators: true },
+          transform: { legacyDecorator: true, useDefineForClassFields: false },
+        },
+      },
+    ],
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_ONLY})/)`],
+};
+
+const phone = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch: ['<rootDir>/app/**/*.test.{js,ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/library-mocks.js'],
+  transform: {
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      { configFile: require.resolve('./app/babel.config.js') },
+    ],
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(@?react-native[^/]*|@react-navigation|expo[^/]*|${ESM_ONLY})/)`,
+  ],
+});
+
+module.exports = {
+  projects: [node, phone('ios'), phone('android')],
+  testTimeout: 60_000,
+};
