@@ -1,0 +1,3 @@
+<resources>
+    <color name="ground">#0A101C</color>
+</resources>
