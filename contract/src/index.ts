@@ -1,6 +1,7 @@
 export * from './routes';
 export * from './routes/route';
 export * from './rules/geo';
+export * from './rules/itinerary';
 export * from './rules/money';
 export * from './rules/phone';
 export * from './rules/placeholders';

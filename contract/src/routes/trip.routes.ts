@@ -66,7 +66,7 @@ export const tripRoutes = {
     summary: 'Decline an offer. 409 when it no longer stands',
     params: byId,
     body: declineInput,
-    reply: trip,
+    reply: done,
   },
   getReservation: {
     method: 'get',

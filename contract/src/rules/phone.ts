@@ -24,3 +24,6 @@ export function readPhone(typed: string, country: string): Phone | null {
     display: atHome ? phone.formatNational() : phone.formatInternational(),
   };
 }
+
+export const UNDIALLABLE =
+  'Enter the whole number, with its area code, or + and its country code';

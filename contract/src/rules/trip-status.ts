@@ -18,6 +18,13 @@ export const STAGES = [
 ] as const;
 export type Stage = (typeof STAGES)[number];
 
+export const STAGE_NAMES: Record<Stage, string> = {
+  en_route: 'En route',
+  on_location: 'On location',
+  passenger_on_board: 'Passenger on board',
+  dropped_off: 'Dropped off',
+};
+
 export const TRIP_TABS = ['offered', 'upcoming', 'past'] as const;
 export type TripTab = (typeof TRIP_TABS)[number];
 

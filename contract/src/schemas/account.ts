@@ -1,5 +1,12 @@
 import * as z from 'zod';
-import { choice, email, optional, text, verbatim } from './primitives';
+import {
+  choice,
+  email,
+  optional,
+  text,
+  timestamp,
+  verbatim,
+} from './primitives';
 
 export const ROLES = ['driver', 'manager'] as const;
 export type Role = (typeof ROLES)[number];
@@ -26,7 +33,7 @@ export const user = z
     canViewCharges: z.boolean(),
     active: z.boolean(),
     ...alertPreferences.shape,
-    revision: z.number().describe('Rises with every change'),
+    updatedAt: timestamp.describe('Later with every change'),
   })
   .meta({ id: 'User' });
 export type User = z.infer<typeof user>;

@@ -22,6 +22,7 @@ export type AlertTime = z.infer<typeof alertTime>;
 export const alert = z
   .object({
     id: z.string(),
+    userId: z.string(),
     type: z.enum(ALERT_TYPES),
     tripId: z.string(),
     title: z.string(),
@@ -47,3 +48,11 @@ export const alertReceipts = z.object({
   readIds: alertIds,
 });
 export type AlertReceipts = z.output<typeof alertReceipts>;
+
+/** What a driver must not miss. These are mailed when no device shows them. */
+export const URGENT_ALERT_TYPES: readonly AlertType[] = [
+  'trip_offered',
+  'trip_changed',
+  'trip_withdrawn',
+  'trip_cancelled',
+];

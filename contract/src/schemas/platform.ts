@@ -122,7 +122,6 @@ export const EVENT_TYPES = [
   'alert_shown',
   'alert_unconfirmed',
   'flight_changed',
-  'profile_changed',
 ] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
 
@@ -130,8 +129,8 @@ export const platformEvent = z
   .object({
     id: z.string(),
     type: z.enum(EVENT_TYPES),
-    tripId: z.string().nullable(),
-    driverId: z.string().nullable(),
+    tripId: z.string(),
+    driverId: z.string(),
     data: z.record(z.string(), z.unknown()),
     createdAt: timestamp,
   })

@@ -11,11 +11,12 @@ import {
 export const MAX_POSITIONS_PER_BATCH = 5000;
 
 export const positionInput = z.object({
-  tripId: id.nullish(),
+  tripId: id,
   lat: latitude,
   lng: longitude,
-  speedMps: between(0, 1000).nullish(),
-  heading: between(0, 360).nullish(),
+  // Receivers write an unknown speed or heading as -1. The place still counts.
+  speedMps: between(0, 1000).nullish().catch(null),
+  heading: between(0, 360).nullish().catch(null),
   recordedAt: instant,
 });
 export type PositionInput = z.output<typeof positionInput>;

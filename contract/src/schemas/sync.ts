@@ -17,10 +17,5 @@ export const syncReply = z.object({
   user: user.optional(),
   company: company.optional(),
   templates: z.array(messageTemplate).optional(),
-  pastCursor: z
-    .string()
-    .nullable()
-    .optional()
-    .describe('In a snapshot: where `GET /trips?tab=past` goes on'),
 });
 export type SyncReply = z.infer<typeof syncReply>;

@@ -25,7 +25,7 @@ export const PROBLEM_KINDS = [
 export type ProblemKind = (typeof PROBLEM_KINDS)[number];
 
 /** Sent with queued work, so that it cannot move a later offer of the same trip. */
-export const assignment = whole(0, 1_000_000)
+const assignment = whole(0, 1_000_000)
   .optional()
   .describe("The trip's `assignment` when the driver did this");
 
@@ -124,7 +124,6 @@ export const extrasInput = z.object({
   tollsMinor: amountMinor,
   parkingMinor: amountMinor,
   note: optional(text(1000)),
-  assignment,
 });
 export type ExtrasInput = z.output<typeof extrasInput>;
 

@@ -51,9 +51,8 @@ export const booking = z.object({
   finishedAt: timestamp
     .nullable()
     .describe('When it was completed or cancelled'),
-  updatedAt: timestamp,
+  updatedAt: timestamp.describe('Later with every change'),
   assignment: z.number().describe('Rises each time the trip starts over'),
-  revision: z.number().describe('Rises with every change'),
 });
 export type Booking = z.infer<typeof booking>;
 

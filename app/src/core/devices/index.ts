@@ -1,3 +1,4 @@
+import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { Fix, LocationSource } from './location.interface';
 import type {
@@ -31,6 +32,8 @@ export interface Devices {
   storage: KeyValueStorage;
   keystore: Keystore;
   connectivity: Connectivity;
+  /** Carries every request. By default, axios uses the system's own. */
+  network?: AxiosAdapter;
   presence: AppPresence;
   clock: Clock;
   locale: Locale;

@@ -1,0 +1,67 @@
+import express from 'express';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { Logger } from 'pino';
+import { notFound } from './api-error';
+import { commonMiddleware } from './common-middleware';
+import type { Endpoint } from './endpoint';
+import { replyWithError } from './error-reply';
+import { describeApi } from './openapi';
+
+export interface HttpOptions {
+  host: string;
+  port: number;
+  /** How many proxies stand in front, or their addresses. */
+  trustProxy: number | string | null;
+  logger: Logger;
+}
+
+export interface HttpServer {
+  port: number;
+  /** Finishes the requests under way and takes no more. */
+  drain(): Promise<void>;
+}
+
+// Longer than a load balancer's usual 60 s, so that it is the one to hang up.
+const KEEP_ALIVE_MS = 65_000;
+const DRAIN_LIMIT_MS = 20_000;
+// Room for a whole fleet reconnecting at once.
+const BACKLOG = 4096;
+
+export async function serveHttp(
+  endpoints: Endpoint[],
+  { host, port, trustProxy, logger }: HttpOptions,
+): Promise<HttpServer> {
+  const app = express()
+    .disable('etag')
+    .disable('x-powered-by')
+    .set('trust proxy', trustProxy ?? false)
+    .use(commonMiddleware(logger));
+  for (const { route, handler } of endpoints)
+    app[route.method](route.path, handler);
+  const openApi = describeApi(endpoints.map(({ route }) => route));
+  app.get('/openapi.json', (_request, response) => response.json(openApi));
+  app.use((_request, _response, next) => next(notFound('Route')));
+  app.use(replyWithError);
+
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
+  await once(server.listen({ host, port, backlog: BACKLOG }), 'listening');
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    async drain() {
+      server.prependListener('request', (_request, response) =>
+        response.setHeader('Connection', 'close'),
+      );
+      const sweep = setInterval(() => server.closeIdleConnections(), 50);
+      const limit = setTimeout(
+        () => server.closeAllConnections(),
+        DRAIN_LIMIT_MS,
+      );
+      await once(server.close(), 'close');
+      clearInterval(sweep);
+      clearTimeout(limit);
+    },
+  };
+}

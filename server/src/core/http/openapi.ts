@@ -1,0 +1,51 @@
+import {
+  OpenApiGeneratorV31,
+  OpenAPIRegistry,
+} from '@asteasolutions/zod-to-openapi';
+import { errorBody, type Route } from '@landau/contract';
+import type * as z from 'zod';
+import { version } from '../../../package.json';
+
+const json = (schema: z.ZodType) => ({ 'application/json': { schema } });
+
+export function describeApi(routes: Route[]): object {
+  const registry = new OpenAPIRegistry();
+  const bearers = {
+    driver: 'An access token',
+    platform: "The company's API key",
+  };
+  for (const [name, description] of Object.entries(bearers)) {
+    registry.registerComponent('securitySchemes', name, {
+      type: 'http',
+      scheme: 'bearer',
+      description,
+    });
+  }
+  for (const route of routes) {
+    registry.registerPath({
+      method: route.method,
+      path: route.path.replace(/:(\w+)/g, '{$1}'),
+      summary: route.summary,
+      tags: [route.access],
+      security: route.access === 'public' ? [] : [{ [route.access]: [] }],
+      request: {
+        params: route.params,
+        query: route.query,
+        body: route.body && { content: json(route.body) },
+      },
+      responses: {
+        200: {
+          description: 'Done',
+          content: route.replyType
+            ? { [route.replyType]: { schema: {} } }
+            : json(route.reply),
+        },
+        default: { description: 'Refused', content: json(errorBody) },
+      },
+    });
+  }
+  return new OpenApiGeneratorV31(registry.definitions).generateDocument({
+    openapi: '3.1.0',
+    info: { title: 'Landau', version },
+  });
+}

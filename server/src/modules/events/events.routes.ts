@@ -1,0 +1,19 @@
+import { routes } from '@landau/contract';
+import type { DataSource } from 'typeorm';
+import type { Wakeups } from '../../core/database/wakeups';
+import type { ServerModule } from '../../core/server-module';
+import type { Gate } from '../accounts/gate';
+import { listEvents, pruneEvents } from './events.service';
+
+export const eventsModule = (parts: {
+  db: DataSource;
+  gate: Gate;
+  wakeups: Wakeups;
+}): ServerModule => ({
+  endpoints: [
+    parts.gate.platform(routes.listEvents, ({ query }, companyId) =>
+      listEvents(parts, companyId, query),
+    ),
+  ],
+  prune: () => pruneEvents(parts.db),
+});
