@@ -78,6 +78,11 @@ describe('location', () => {
     expect(work.receiveFix.mock.calls).toEqual([[fix]]);
   });
 
+  it('catches up after a reboot', async () => {
+    await firstArgument(Geolocation.registerHeadlessTask)({ name: 'boot' });
+    expect(work.catchUp).toHaveBeenCalledTimes(1);
+  });
+
   it.each([
     ['always', 'Always'],
     ['foreground', 'WhenInUse'],

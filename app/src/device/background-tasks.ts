@@ -13,6 +13,8 @@ const SYNC_INTERVAL_MIN = 15;
 /** Android sends fixes here once the app has been swiped away, and after a reboot. */
 function registerHeadlessFixes(work: BackgroundWork): void {
   BackgroundGeolocation.registerHeadlessTask(async ({ name, params }) => {
+    // The trip may have ended while the phone was off.
+    if (name === 'boot') await work.catchUp();
     const fix = name === 'location' ? toFix(params as Location) : null;
     if (fix) await work.receiveFix(fix);
   });

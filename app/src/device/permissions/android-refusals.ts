@@ -7,7 +7,7 @@ import type { NotificationAccess } from '../../core/devices';
 
 type Subject = 'location' | 'notifications';
 
-const keyFor = (subject: Subject): string => `device/refused/${subject}`;
+const keyFor = (subject: Subject): string => `landau/refused/${subject}`;
 
 export async function noteAnswer(
   subject: Subject,
