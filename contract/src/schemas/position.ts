@@ -10,13 +10,16 @@ import {
 
 export const MAX_POSITIONS_PER_BATCH = 5000;
 
+const orNull = <Schema extends z.ZodType>(schema: Schema) =>
+  z.union([schema.nullable(), z.unknown().transform(() => null)]);
+
 export const positionInput = z.object({
   tripId: id,
   lat: latitude,
   lng: longitude,
   // Receivers write an unknown speed or heading as -1. The place still counts.
-  speedMps: between(0, 1000).nullish().catch(null),
-  heading: between(0, 360).nullish().catch(null),
+  speedMps: orNull(between(0, 1000)).optional(),
+  heading: orNull(between(0, 360)).optional(),
   recordedAt: instant,
 });
 export type PositionInput = z.output<typeof positionInput>;
@@ -24,7 +27,7 @@ export type PositionInput = z.output<typeof positionInput>;
 /** A bad row reads as null, so that it cannot hold up the rest. */
 export const positionBatch = z.object({
   positions: z
-    .array(positionInput.nullable().catch(null))
+    .array(orNull(positionInput))
     .max(
       MAX_POSITIONS_PER_BATCH,
       `Send at most ${MAX_POSITIONS_PER_BATCH} at a time`,

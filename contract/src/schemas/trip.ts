@@ -48,6 +48,7 @@ export const booking = z.object({
   vehicleLabel: z.string(),
   notes: z.string().nullable(),
   declineReason: z.string().nullable(),
+  acceptedAt: timestamp.nullable(),
   finishedAt: timestamp
     .nullable()
     .describe('When it was completed or cancelled'),

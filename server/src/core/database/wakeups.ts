@@ -27,7 +27,7 @@ interface Wait<Result> {
 export class Wakeups {
   private readonly sleepers = new EventEmitter().setMaxListeners(0);
   private client: pg.Client | null = null;
-  private reconnection?: NodeJS.Timeout;
+  private reconnection?: ReturnType<typeof setTimeout>;
   private closed = false;
 
   constructor(

@@ -34,7 +34,7 @@ async function reserve(
   { amountMinor, idempotencyKey }: PaymentInput,
 ): Promise<{ payment: PaymentEntity; isNew: boolean }> {
   const { companyId } = caller;
-  const { trip, holder } = await lockHeldTrip(manager, caller, tripId);
+  const { trip } = await lockHeldTrip(manager, caller, tripId);
   const asked = { tripId, amountMinor, createdBy: caller.id };
   const earlier = await manager.findOneBy(PaymentEntity, {
     companyId,
@@ -49,7 +49,7 @@ async function reserve(
   if (earlier) return { payment: earlier, isNew: false };
 
   if (currentDriverOf(trip) !== caller.id) throw notFound('Trip');
-  if (holder.acceptedAssignment !== trip.assignment) {
+  if (!trip.acceptedAt) {
     throw new ApiError(
       'not_chargeable',
       'Only a trip that you accepted can be charged',

@@ -19,7 +19,12 @@ import { readBooking } from './booking-details';
 
 type Offer = Pick<
   TripEntity,
-  'driverId' | 'status' | 'assignment' | 'declineReason' | 'declinedAt'
+  | 'driverId'
+  | 'status'
+  | 'assignment'
+  | 'declineReason'
+  | 'declinedAt'
+  | 'acceptedAt'
 >;
 
 /** The changes that start a trip over as an offer to this driver, or to nobody. */
@@ -50,6 +55,7 @@ async function offerTo(
     assignment: assignment + 1,
     declineReason: null,
     declinedAt: null,
+    acceptedAt: null,
   };
 }
 

@@ -48,7 +48,10 @@ export const answerOffer = (
     );
     await observeTrip(
       manager,
-      await changeTrip(manager, trip, { status: answer }),
+      await changeTrip(manager, trip, {
+        status: answer,
+        acceptedAt: new Date(),
+      }),
     );
     await recordEvent(manager, caller, { type: 'trip_accepted', tripId });
   });

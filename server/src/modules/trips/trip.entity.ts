@@ -36,6 +36,7 @@ export class TripEntity {
   @Column('text') vehicleLabel!: string;
   @Column('text', { nullable: true }) notes!: string | null;
   @Column('text', { nullable: true }) declineReason!: string | null;
+  @Column('timestamptz', { nullable: true }) acceptedAt!: Date | null;
   /** Hides the trip from its driver, also once it has been cancelled. */
   @Column('timestamptz', { nullable: true }) declinedAt!: Date | null;
   @Column('timestamptz', { nullable: true }) finishedAt!: Date | null;

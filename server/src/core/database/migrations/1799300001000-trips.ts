@@ -37,6 +37,7 @@ export class Trips1799300001000 implements MigrationInterface {
         "vehicleLabel" text NOT NULL,
         notes text,
         "declineReason" text,
+        "acceptedAt" timestamptz,
         "declinedAt" timestamptz,
         "finishedAt" timestamptz,
         "updatedAt" timestamptz NOT NULL
