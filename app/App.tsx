@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { RootNavigator } from './src/navigation/root.navigator';
+import type { Runtime } from './src/runtime';
+import { CrashBoundary } from './src/shared/components';
+import { DAY, NIGHT, NightContext } from './src/shared/theme';
+
+export function App({ runtime }: { runtime: Runtime }): ReactNode {
+  const isNight = useColorScheme() === 'dark';
+  const { ground } = isNight ? NIGHT : DAY;
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: ground }}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <NightContext value={isNight}>
+          <StatusBar barStyle={isNight ? 'light-content' : 'dark-content'} />
+          <CrashBoundary>
+            <RootNavigator runtime={runtime} />
+          </CrashBoundary>
+        </NightContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,5 @@
+export class StorageFailure extends Error {
+  constructor() {
+    super('Your phone could not save this. Free up some space and try again');
+  }
+}

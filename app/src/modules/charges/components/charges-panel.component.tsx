@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import type { TripView } from '../../trips/store/trip-view';
+
+export function ChargesPanel(_: { trip: TripView }): ReactNode {
+  return null;
+}

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const flightsSlice = createSlice({
+  name: 'flights',
+  initialState: {},
+  reducers: {},
+});

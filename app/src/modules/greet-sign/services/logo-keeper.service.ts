@@ -1,0 +1,3 @@
+export class LogoKeeper {
+  start(): void {}
+}

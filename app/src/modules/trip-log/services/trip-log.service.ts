@@ -1,0 +1,168 @@
+import {
+  isLowAccuracy,
+  nextStage,
+  type Booking,
+  type ExtrasInput,
+  type LogEntryInput,
+  type ProblemDetails,
+  type SignatureInput,
+  type Stage,
+} from '@landau/contract';
+import { v4 as uuid } from 'uuid';
+import { Locator, type Whereabouts } from '../../../core/locator';
+import { UploadQueue, type HeldUpload } from '../../../core/queue/upload-queue';
+import type { Shift } from '../../../core/shift';
+import { selectOffline } from '../../../core/health.slice';
+import { takeTurns } from '../../../core/turns';
+import { tripStarted } from '../../trips/store/starts.slice';
+import { entryFor, selectTrip } from '../../trips/store/trips.selector';
+import { subjectOf } from '../../trips/trip-text';
+import { keptAsEvidence } from '../store/evidence.slice';
+
+export const UNDO_MS = 5000;
+
+/** Resolves to false when it came too late. */
+export type Undo = () => Promise<boolean>;
+
+type Place = Pick<LogEntryInput, 'lat' | 'lng' | 'accuracyM' | 'lowAccuracy'>;
+
+function placeOf({ fix, fresh }: Whereabouts): Place {
+  // How exact an old fix once was says nothing of where the car is now.
+  const accuracyM = fix && fresh ? fix.accuracyM : null;
+  return {
+    lat: fix?.lat ?? null,
+    lng: fix?.lng ?? null,
+    accuracyM,
+    lowAccuracy: isLowAccuracy(accuracyM),
+  };
+}
+
+/** Stores what the driver does at the tap. The fix and the upload follow. */
+export class TripLogService {
+  private readonly queue: UploadQueue;
+  private readonly locator: Locator;
+  private readonly inTurn = takeTurns();
+  private endUndoWait = (): void => undefined;
+
+  constructor(private readonly shift: Shift) {
+    this.queue = shift.service(UploadQueue);
+    this.locator = shift.service(Locator);
+  }
+
+  start(): void {
+    const { shift } = this;
+    this.queue.beforeDeleting(async ({ evidenceOnly }, { tripLabel }) => {
+      if (evidenceOnly) shift.dispatch(keptAsEvidence(tripLabel));
+    });
+    shift.onEnd(shift.devices.presence.onChange(() => this.endUndoWait()));
+    shift.onEnd(() => this.endUndoWait());
+  }
+
+  /** Null when that is no longer the trip's next stage. */
+  logStage(
+    tripId: string,
+    stage: Exclude<Stage, 'dropped_off'>,
+  ): Promise<Undo | null> {
+    const recordedAt = this.now();
+    return this.inTurn(async () => {
+      const trip = this.shift.select(selectTrip(tripId));
+      if (!trip || nextStage(trip.status) !== stage) return null;
+      if (stage === 'en_route') this.shift.dispatch(tripStarted(tripId));
+      const entry = await this.holdEntry(trip, {
+        stage,
+        recordedAt,
+        signature: null,
+      });
+
+      let undoable = true;
+      const undoWait = this.beginUndoWait().then(() => (undoable = false));
+      void this.placeAndRelease(entry, undoWait);
+      return () =>
+        this.inTurn(async () => {
+          const undone = undoable && (await entry.withdraw());
+          if (undone) this.endUndoWait();
+          return undone;
+        });
+    });
+  }
+
+  /** Takes the trip as the passenger saw it: if it has gone since, the signature is still evidence. */
+  complete(
+    trip: Booking,
+    signature: Omit<SignatureInput, 'id'>,
+  ): Promise<void> {
+    const recordedAt = this.now();
+    return this.inTurn(async () => {
+      const current = this.shift.select(selectTrip(trip.id));
+      if (current && entryFor(current, 'dropped_off')?.unsent) return;
+      const entry = await this.holdEntry(trip, {
+        stage: 'dropped_off',
+        recordedAt,
+        signature: { ...signature, id: uuid() },
+      });
+      this.endUndoWait();
+      void this.placeAndRelease(entry);
+    });
+  }
+
+  saveExtras(trip: Booking, extras: ExtrasInput): Promise<void> {
+    return this.queue.add({
+      ...subjectOf(trip),
+      kind: 'saveExtras',
+      body: extras,
+    });
+  }
+
+  async reportProblem(trip: Booking, details: ProblemDetails): Promise<void> {
+    const { lat, lng } = placeOf(this.locator.lastKnown());
+    const body = { ...details, id: uuid(), reportedAt: this.now(), lat, lng };
+    void this.placeAndRelease(
+      await this.queue.hold({
+        ...subjectOf(trip),
+        kind: 'reportProblem',
+        body,
+      }),
+    );
+  }
+
+  private now(): string {
+    return new Date(this.shift.devices.clock.now()).toISOString();
+  }
+
+  private holdEntry(
+    trip: Booking,
+    entry: Pick<LogEntryInput, 'stage' | 'recordedAt' | 'signature'>,
+  ): Promise<HeldUpload<LogEntryInput>> {
+    const body = {
+      ...entry,
+      ...placeOf(this.locator.lastKnown()),
+      id: uuid(),
+      assignment: trip.assignment,
+      offline: this.shift.select(selectOffline),
+    };
+    return this.queue.hold({ ...subjectOf(trip), kind: 'logStage', body });
+  }
+
+  private async placeAndRelease(
+    upload: HeldUpload<Place>,
+    undoWait?: Promise<unknown>,
+  ): Promise<void> {
+    await upload.amend(placeOf(await this.locator.locate()));
+    await undoWait;
+    upload.release();
+  }
+
+  /** Ends after its time, at the next stage, or on leaving the app, where timers may stop. */
+  private beginUndoWait(): Promise<void> {
+    this.endUndoWait();
+    const { clock, presence } = this.shift.devices;
+    return new Promise(resolve => {
+      const cancel = clock.after(UNDO_MS, resolve);
+      this.endUndoWait = () => {
+        cancel();
+        resolve();
+      };
+      if (!presence.isInFront()) this.endUndoWait();
+    });
+  }
+}

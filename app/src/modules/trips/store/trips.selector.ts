@@ -1,0 +1,65 @@
+import {
+  isRunning,
+  TAB_STATUSES,
+  type Stage,
+  type TripTab,
+} from '@landau/contract';
+import { createSelector } from '@reduxjs/toolkit';
+import { selectQueue } from '../../../core/queue/queue.slice';
+import { startsSlice } from './starts.slice';
+import { layQueueOver, type EntryView, type TripView } from './trip-view';
+import { tripsSlice } from './trips.slice';
+
+export const entryFor = (trip: TripView, stage: Stage): EntryView | undefined =>
+  trip.logEntries.find(entry => entry.stage === stage);
+
+/** Soonest pickup first. */
+export const selectTripViews = createSelector(
+  [tripsSlice.selectSlice, selectQueue],
+  (trips, queue) =>
+    Object.values(trips)
+      .map(trip =>
+        layQueueOver(
+          trip,
+          queue.filter(item => item.tripId === trip.id),
+        ),
+      )
+      .sort(
+        (one, other) => Date.parse(one.pickupAt) - Date.parse(other.pickupAt),
+      ),
+);
+
+export const selectTrip =
+  (tripId: string) =>
+  (state: Parameters<typeof selectTripViews>[0]): TripView | undefined =>
+    selectTripViews(state).find(trip => trip.id === tripId);
+
+const inTab = (trips: TripView[], tab: TripTab): TripView[] =>
+  trips.filter(trip => TAB_STATUSES[tab].includes(trip.status));
+
+export const selectOffers = createSelector([selectTripViews], trips =>
+  inTab(trips, 'offered'),
+);
+
+export const selectUpcoming = createSelector([selectTripViews], trips =>
+  inTab(trips, 'upcoming'),
+);
+
+export const selectPast = createSelector([selectTripViews], trips =>
+  inTab(trips, 'past').reverse(),
+);
+
+const startedAtMs = (trip: TripView): number =>
+  Date.parse(entryFor(trip, 'en_route')?.recordedAt ?? trip.updatedAt);
+
+/** The running trip that started last. */
+export const selectCurrentTrip = createSelector(
+  [selectUpcoming, startsSlice.selectSlice],
+  (trips, starts) => {
+    const running = trips.filter(trip => isRunning(trip.status));
+    const allStartedHere = running.every(trip => starts.includes(trip.id));
+    const age = (trip: TripView): number =>
+      allStartedHere ? starts.indexOf(trip.id) : -startedAtMs(trip);
+    return running.sort((one, other) => age(one) - age(other)).at(0);
+  },
+);

@@ -1,0 +1,83 @@
+import { isRunning, nextTarget, passengerLabel } from '@landau/contract';
+import type { ReactNode } from 'react';
+import {
+  Card,
+  Chip,
+  Column,
+  Icon,
+  Row,
+  SectionLabel,
+  Text,
+  Touchable,
+} from '../../../shared/components';
+import { dotted } from '../../../shared/format/words';
+import { useStack } from '../../../shared/hooks';
+import { RADIUS, SIZE, themedStyles } from '../../../shared/theme';
+import { FlightLine } from '../../flights/components/flight-line.component';
+import { StageButton } from '../../trip-log/components/stage-button.component';
+import { StageProgress } from '../../trip-log/components/stage-progress.component';
+import { WaitClock } from '../../trip-log/components/wait-clock.component';
+import { STATUS_CHIPS, tripTime } from '../../trips/trip-text';
+import type { TripItemProps } from './trip-row.component';
+
+export function CurrentTripCard({ trip, format }: TripItemProps): ReactNode {
+  const styles = useStyles();
+  const { navigate } = useStack();
+  const day = format.day(tripTime(trip));
+  return (
+    <Card navy>
+      <Touchable onPress={() => navigate('TripDetail', { tripId: trip.id })}>
+        <Column gap="md">
+          <Row spread>
+            <SectionLabel color="onNavyMuted">
+              {dotted(
+                isRunning(trip.status) ? 'Current trip' : 'Next trip',
+                day !== 'Today' && day,
+              )}
+            </SectionLabel>
+            <Chip {...STATUS_CHIPS[trip.status]} />
+          </Row>
+          <Column>
+            <Text type="display" color="onNavy">
+              {format.time(tripTime(trip))}
+            </Text>
+            <Text type="lead" color="onNavy">
+              {dotted(passengerLabel(trip), trip.pickupCity)}
+            </Text>
+            <Text type="secondary" color="onNavyMuted">
+              {nextTarget(trip.status) === 'pickup'
+                ? trip.pickupAddress
+                : `To ${trip.dropoffAddress}`}
+            </Text>
+          </Column>
+          <StageProgress trip={trip} />
+          <WaitClock trip={trip} />
+          <FlightLine trip={trip} />
+        </Column>
+      </Touchable>
+      <Row>
+        <Touchable
+          aria-label="Navigate"
+          style={styles.navigate}
+          onPress={() => navigate('Navigate', { tripId: trip.id })}
+        >
+          <Icon name="navigate" color="onNavy" size={22} />
+        </Touchable>
+        <StageButton trip={trip} look="onNavy" style={styles.stage} />
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  navigate: {
+    width: SIZE.mainButton,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.button,
+    borderWidth: 1,
+    borderColor: colors.navyLine,
+  },
+  stage: { flex: 1 },
+}));

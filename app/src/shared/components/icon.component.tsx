@@ -1,0 +1,18 @@
+import { Ionicons } from '@react-native-vector-icons/ionicons/static';
+import type { ComponentProps, ReactNode } from 'react';
+import { useColors, type ColorName } from '../theme';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+interface Props {
+  name: IconName;
+  color?: ColorName;
+  size?: number;
+}
+
+/** Always decoration: the text or control around it carries the meaning. */
+export function Icon({ name, color = 'ink', size = 20 }: Props): ReactNode {
+  return (
+    <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />
+  );
+}

@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from 'react';
+import type { Observable } from '../../core/observable';
+
+export const useObservable = <Value>({
+  subscribe,
+  get,
+}: Observable<Value>): Value => useSyncExternalStore(subscribe, get);
