@@ -119,6 +119,8 @@ export default defineConfig(
     files: TESTS,
     languageOptions: { globals: globals.jest },
     rules: {
+      // Playwright reads a fixture's needs from this pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       '@typescript-eslint/no-non-null-assertion': 'off',
       '@typescript-eslint/no-require-imports': 'off',
     },

@@ -1,0 +1,44 @@
+import express, { type Express } from 'express';
+import { PEOPLE } from '../sample/people';
+import {
+  openSampleCompany,
+  resetSampleCompany,
+} from '../sample/sample-company';
+import type { Backend } from '../services/backend';
+import { hurryJobs } from '../services/hurry-jobs';
+import type { DeskState, ListedTrip } from './desk-state';
+
+/** The desk's own back end. Trips themselves change only through the platform API. */
+export async function deskRoutes(
+  backend: Backend,
+  pagesUrl: string,
+): Promise<Express> {
+  let apiKey = openSampleCompany(backend, pagesUrl);
+  await apiKey;
+
+  return express()
+    .use(express.json())
+    .get('/state', async (_, response) => {
+      const state: DeskState = {
+        apiKey: await apiKey,
+        trips: await backend.db.query<ListedTrip[]>(
+          `SELECT t.id, reference, "driverId", status, "passengerName", "pickupAt", t."updatedAt"
+           FROM trips t JOIN users u USING ("companyId") WHERE u.id = $1
+           ORDER BY "finishedAt" IS NOT NULL, abs(extract(epoch FROM "pickupAt" - now())), t.id`,
+          [PEOPLE.driver.id],
+        ),
+        mails: backend.inbox.mails,
+        paymentMode: backend.payments.control.mode,
+      };
+      response.json(state);
+    })
+    .post('/reset', async (_, response) => {
+      await (apiKey = apiKey.then(() => resetSampleCompany(backend, pagesUrl)));
+      response.json({});
+    })
+    .post('/payments', async (request, response) => {
+      Object.assign(backend.payments.control, request.body);
+      await hurryJobs(backend.db, 'settle_payment');
+      response.json({});
+    });
+}

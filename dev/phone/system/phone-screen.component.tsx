@@ -1,0 +1,80 @@
+import { Ionicons } from '@react-native-vector-icons/ionicons/static';
+import { useEffect, useState, type ReactNode } from 'react';
+import { navigationRef } from '../../../app/src/navigation/stack';
+import type { Runtime } from '../../../app/src/runtime';
+import { useObservable } from '../../../app/src/shared/hooks/use-observable.hook';
+import type { StandInPhone } from '../stand-in-phone';
+import { LockScreen } from './lock-screen.component';
+import { OpenedLink } from './opened-link.component';
+import './phone.css';
+
+/** Turns the phone for a screen that asks for landscape, as the native navigator would. */
+function useSideways(runtime: Runtime): boolean {
+  const signedIn = useObservable(runtime.phase).name === 'signed-in';
+  const [sideways, setSideways] = useState(false);
+  useEffect(() => {
+    const turn = (): void => {
+      const options: { orientation?: string } | undefined =
+        navigationRef.isReady() ? navigationRef.getCurrentOptions() : undefined;
+      setSideways(options?.orientation === 'landscape');
+      window.frameElement?.toggleAttribute(
+        'data-sideways',
+        options?.orientation === 'landscape',
+      );
+    };
+    turn();
+    return navigationRef.addListener('options', turn);
+  }, [signedIn]);
+  return sideways;
+}
+
+function useClockText(hour12: boolean): string {
+  const [now, setNow] = useState(() => new Date());
+  useEffect(() => {
+    const timer = setInterval(() => setNow(new Date()), 10_000);
+    return () => clearInterval(timer);
+  }, []);
+  return now
+    .toLocaleTimeString('en-US', { hour: 'numeric', minute: '2-digit', hour12 })
+    .replace(/\s.M$/, '');
+}
+
+interface Props {
+  phone: StandInPhone;
+  runtime: Runtime;
+  children: ReactNode;
+}
+
+/** What the operating system draws around and over the app. */
+export function PhoneScreen({ phone, runtime, children }: Props): ReactNode {
+  const { inFront, airplane, uses24Hours } = useObservable(phone.conditions);
+  const tracking = useObservable(phone.gps.tracking);
+  const sideways = useSideways(runtime);
+  const time = useClockText(!uses24Hours);
+  return (
+    <div className="phone" data-sideways={sideways || undefined}>
+      <main className="app" inert={!inFront}>
+        {children}
+      </main>
+      {!inFront && <LockScreen phone={phone} time={time} />}
+      <OpenedLink phone={phone} />
+      <div className="status-bar" aria-hidden>
+        <span>{time}</span>
+        {tracking && <Ionicons name="navigate" size={13} color="white" />}
+        <i />
+        <Ionicons
+          name={airplane ? 'airplane' : 'cellular'}
+          size={17}
+          color="white"
+        />
+        <Ionicons name="battery-full" size={24} color="white" />
+      </div>
+      <button
+        className="home-bar"
+        aria-label="Home"
+        title="Leave or open the app"
+        onClick={() => phone.set({ inFront: !inFront })}
+      />
+    </div>
+  );
+}
