@@ -96,13 +96,14 @@ test('an overlapping offer says so, and a double tap accepts only that one', asy
     new Date(Date.parse(pickupAt) + minutes * 60_000).toISOString();
   const first = await fleet.addTrip(driver, 'offered', { pickupAt: after(5) });
   const second = await fleet.addTrip(driver, 'offered', { pickupAt: after(6) });
+  await page.clock.install();
   await phone.signIn(driver);
   await expect(phone.text(/Overlaps your .* trip for Haddad/)).toHaveCount(2);
 
-  const { x, y } = (await phone.button('Accept').first().boundingBox())!;
-  await page.mouse.click(x + 20, y + 20);
-  await page.mouse.click(x + 20, y + 20, { delay: 200 });
-  await expect(phone.tab('Offered, 1 waiting')).toBeVisible();
+  await phone.doubleTap(phone.button('Accept').first(), () =>
+    expect(phone.tab('Offered, 1 waiting')).toBeVisible(),
+  );
+  await phone.catchUp();
   expect((await fleet.record(first.id)).status).toBe('accepted');
   expect((await fleet.record(second.id)).status).toBe('offered');
 });

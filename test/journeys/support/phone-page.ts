@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Conditions } from '../../../dev/phone/conditions';
 
 /** The app in Chromium, worked as a driver works it. */
@@ -66,6 +66,42 @@ export class PhonePage {
     await this.tab(tab).click();
     await this.page.getByRole('button', { name: surname }).first().click();
     await expect(this.heading(/^Trip( \d+)?$/)).toBeVisible();
+  }
+
+  async openLog() {
+    await this.openTrip('Upcoming');
+    await this.button(/^Trip Log/).click();
+  }
+
+  notification(title: string) {
+    return this.page
+      .getByRole('region', { name: 'Notification tray' })
+      .getByRole('button', { name: title });
+  }
+
+  /** Two taps on one spot, 200 ms apart by the page's clock, which must be installed. */
+  async doubleTap(target: Locator, between?: () => Promise<void>) {
+    await target.click({ trial: true });
+    const { x, y } = (await target.boundingBox())!;
+    await this.page.clock.pauseAt(
+      await this.page.evaluate(() => Date.now() + 10_000),
+    );
+    await this.page.mouse.click(x + 20, y + 20);
+    await between?.();
+    await this.page.clock.runFor(200);
+    await this.page.mouse.click(x + 20, y + 20);
+    await this.page.clock.resume();
+  }
+
+  /** What the system's periodic background task does. */
+  catchUp() {
+    return this.page.evaluate(() => window.landau.runtime.catchUp());
+  }
+
+  /** Also ends the poll that was open, as time in the background would. */
+  async leaveApp() {
+    await this.set({ inFront: false });
+    await this.catchUp();
   }
 
   async sign() {
