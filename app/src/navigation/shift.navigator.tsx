@@ -62,6 +62,7 @@ export function ShiftNavigator({
       <BottomSheetModalProvider>
         <ShiftStack />
         <FirstTripExplainer />
+        {driverHoldsPhone && <ToastHost />}
       </BottomSheetModalProvider>
       {driverHoldsPhone && (
         <AlertBanner
@@ -69,7 +70,6 @@ export function ShiftNavigator({
           onOpenAll={() => navigationRef.navigate('Alerts')}
         />
       )}
-      {driverHoldsPhone && <ToastHost />}
     </NavigationContainer>
   );
 }

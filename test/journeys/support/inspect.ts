@@ -5,7 +5,7 @@ const SIZES = {
   small: { width: 320, height: 568 },
   large: { width: 430, height: 932 },
 };
-const SETTLE_MS = 400;
+const SETTLE_MS = 700;
 
 /** Checks the screen with axe by day and night. With `SCREENSHOTS` set to a folder, also pictures it small and large. */
 export async function inspect(page: Page, name: string) {

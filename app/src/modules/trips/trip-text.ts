@@ -6,11 +6,11 @@ import {
   type ZonedTime,
 } from '@landau/contract';
 import type { UploadSubject } from '../../core/queue/queue.slice';
+import type { ChipProps } from '../../shared/components';
 import type { Format } from '../../shared/format/format';
 import { counted, dotted } from '../../shared/format/words';
-import type { Tone } from '../../shared/theme/tokens';
 
-export const STATUS_CHIPS: Record<TripStatus, { label: string; tone: Tone }> = {
+export const STATUS_CHIPS: Record<TripStatus, ChipProps> = {
   offered: { label: 'Offered', tone: 'caution' },
   accepted: { label: 'Accepted', tone: 'info' },
   declined: { label: 'Declined', tone: 'bad' },
@@ -20,6 +20,10 @@ export const STATUS_CHIPS: Record<TripStatus, { label: string; tone: Tone }> = {
   completed: { label: 'Completed', tone: 'good' },
   cancelled: { label: 'Cancelled', tone: 'bad' },
 };
+
+/** At night the blue tint is the navy card's own colour, so it gives way there. */
+export const onNavy = (chip: ChipProps): ChipProps =>
+  chip.tone === 'info' ? { ...chip, tone: 'slate' } : chip;
 
 /** Any time of a trip reads in the pickup's zone. By default, the pickup time itself. */
 export const tripTime = (trip: Booking, at = trip.pickupAt): ZonedTime => ({

@@ -13,6 +13,12 @@ interface Props {
 /** Always decoration: the text or control around it carries the meaning. */
 export function Icon({ name, color = 'ink', size = 20 }: Props): ReactNode {
   return (
-    <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />
+    <Ionicons
+      name={name}
+      size={size}
+      color={useColors()[color]}
+      style={{ width: size, height: size, lineHeight: size }}
+      aria-hidden
+    />
   );
 }

@@ -11,7 +11,11 @@ interface Props extends ViewProps {
 export function Column({ gap, fill, style, ...rest }: Props): ReactNode {
   return (
     <View
-      style={[gap && { gap: SPACE[gap] }, fill && styles.fill, style]}
+      style={[
+        gap && { columnGap: SPACE[gap], rowGap: SPACE[gap] },
+        fill && styles.fill,
+        style,
+      ]}
       {...rest}
     />
   );

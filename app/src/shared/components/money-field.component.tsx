@@ -1,6 +1,6 @@
-import { minorDigits } from '@landau/contract';
+import { minorDigits, typedMoney } from '@landau/contract';
 import type { ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { useFormat } from '../hooks/use-format.hook';
 import { Field, type FieldProps } from './field.component';
 
@@ -12,14 +12,28 @@ export function editableMoney(minor: number, currency: string): string {
 
 export function MoneyField<Typed extends FieldValues, Clean>({
   currency,
+  onBlur,
   ...field
 }: FieldProps<Typed, Clean> & { currency: string }): ReactNode {
   const sign = useFormat()
     .money(0, currency)
     .replace(/[0٠۰]([.,٫][0٠۰]+)?/, '')
     .trim();
+  const { value, onChange } = useController({
+    control: field.control,
+    name: field.name,
+  }).field;
+
+  /** Shows how the text was read. */
+  function tidy(): void {
+    const minor = typedMoney(currency).safeParse(value).data;
+    if (minor) onChange(editableMoney(minor, currency));
+    onBlur?.();
+  }
+
   return (
     <Field
+      onBlur={tidy}
       inputMode="decimal"
       prefix={sign}
       placeholder={editableMoney(0, currency)}

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import type { Observable } from '../../core/observable';
 import { failureText } from '../format/failure-text';
+import { useObservable } from '../hooks/use-observable.hook';
 import { RADIUS, SIZE, SPACE, themedStyles } from '../theme';
 import { Icon } from './icon.component';
 import { Row } from './layout.component';
@@ -15,7 +17,8 @@ const ABOVE_BARS = 116;
 interface ToastContent {
   text: string;
   failed?: boolean;
-  action?: { label: string; onPress(): void };
+  /** It takes no tap while `resting`, as it may have appeared under a double tap. */
+  action?: { label: string; resting: Observable<boolean>; onPress(): void };
   forMs?: number;
 }
 
@@ -30,6 +33,27 @@ export function showToast(content: ToastContent): void {
 export const showFailure = (error: unknown): void =>
   showToast({ text: failureText(error), failed: true });
 
+function ToastAction({
+  label,
+  resting,
+  onPress,
+}: NonNullable<ToastContent['action']>): ReactNode {
+  return (
+    <Touchable
+      style={useStyles().action}
+      disabled={useObservable(resting)}
+      onPress={() => {
+        Toast.hide();
+        onPress();
+      }}
+    >
+      <Text type="strong" color="brass">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 function ToastBody({ text, failed, action }: ToastContent): ReactNode {
   const styles = useStyles();
   return (
@@ -42,19 +66,7 @@ function ToastBody({ text, failed, action }: ToastContent): ReactNode {
       <Text type="strong" color="onNavy" style={styles.text}>
         {text}
       </Text>
-      {action && (
-        <Touchable
-          style={styles.action}
-          onPress={() => {
-            Toast.hide();
-            action.onPress();
-          }}
-        >
-          <Text type="strong" color="brass">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {action && <ToastAction {...action} />}
     </Row>
   );
 }

@@ -66,6 +66,7 @@ export const TONES = {
   caution: { text: 'caution', fill: 'cautionTint' },
   bad: { text: 'bad', fill: 'badTint' },
   brass: { text: 'onBrass', fill: 'brass' },
+  slate: { text: 'onNavy', fill: 'navyLine' },
   neutral: { text: 'ink', fill: 'line' },
 } as const satisfies Record<string, { text: ColorName; fill: ColorName }>;
 export type Tone = keyof typeof TONES;

@@ -2,15 +2,8 @@ import { URGENT_ALERT_TYPES, type Alert } from '@landau/contract';
 import type { SystemNotification } from '../../../core/devices';
 import type { Shift } from '../../../core/shift';
 import { createFormat } from '../../../shared/format/format';
-import { selectTripViews } from '../../trips/store/trips.selector';
 import { alertBody } from '../alert-text';
-import {
-  alertShown,
-  alertsOutdated,
-  selectAlerts,
-  selectToShow,
-  selectUnread,
-} from '../store/alerts.slice';
+import { alertShown, selectToShow, selectUnread } from '../store/alerts.slice';
 
 /** One place in the tray for a trip, and one for its flight, so that news replaces what it outdates. */
 const slotOf = ({ type, tripId }: Alert): string =>
@@ -27,42 +20,15 @@ export class AlertTray {
   start(): void {
     const { shift } = this;
     const errand = shift.errand(() => this.update());
-    const update = (): void => {
-      this.retireOutdatedOffers();
-      void errand.run();
-    };
+    const update = (): void => void errand.run();
     shift.watch(selectToShow, update);
-    shift.watch(selectTripViews, update);
+
     shift.onEnd(shift.devices.presence.onChange(update));
     update();
   }
 
   private unreadSlots(): Set<string> {
     return new Set(this.shift.select(selectUnread).map(slotOf));
-  }
-
-  private retireOutdatedOffers(): void {
-    const alerts = this.shift.select(selectAlerts);
-    const trips = this.shift.select(selectTripViews);
-    const outdated = alerts.filter(
-      ({ type, read, tripId, createdAt }, index) =>
-        type === 'trip_offered' &&
-        !read &&
-        (trips.some(
-          trip =>
-            trip.id === tripId &&
-            trip.status !== 'offered' &&
-            trip.updatedAt > createdAt,
-        ) ||
-          alerts
-            .slice(index)
-            .some(
-              later =>
-                later.tripId === tripId && later.type === 'trip_withdrawn',
-            )),
-    );
-    if (outdated.length > 0)
-      this.shift.dispatch(alertsOutdated(outdated.map(({ id }) => id)));
   }
 
   private async update(): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Alert, AlertReceipts } from '@landau/contract';
+import type { Alert, AlertReceipts, SyncReply } from '@landau/contract';
 import {
   createSelector,
   createSlice,
@@ -51,6 +51,25 @@ function retire(state: AlertsState, ids: string[]): void {
   state.toShowIds = without(state.toShowIds, ids);
 }
 
+/** An offer that no longer stands is no news. Nobody saw it, so no receipt is sent. */
+function retireOffers(
+  state: AlertsState,
+  { reset, trips, removedTripIds }: SyncReply,
+): void {
+  const outdated = state.list.filter(({ type, read, tripId }) => {
+    if (type !== 'trip_offered' || read) return false;
+    const trip = trips.find(({ id }) => id === tripId);
+    return trip
+      ? trip.status !== 'offered'
+      : reset || removedTripIds.includes(tripId);
+  });
+  if (outdated.length > 0)
+    retire(
+      state,
+      outdated.map(({ id }) => id),
+    );
+}
+
 export const alertsSlice = createSlice({
   name: 'alerts',
   initialState,
@@ -69,10 +88,6 @@ export const alertsSlice = createSlice({
       retire(state, payload);
       state.receipts.readIds.push(...payload);
     },
-    /** Overtaken by events before anyone saw them, so no receipt is sent. */
-    alertsOutdated(state, { payload }: PayloadAction<string[]>) {
-      retire(state, payload);
-    },
     receiptsSent({ receipts }, { payload }: PayloadAction<AlertReceipts>) {
       receipts.shownIds = without(receipts.shownIds, payload.shownIds);
       receipts.readIds = without(receipts.readIds, payload.readIds);
@@ -82,6 +97,7 @@ export const alertsSlice = createSlice({
     builder.addCase(synced, (state, { payload }) => {
       receive(state, payload.alerts, state.primed);
       state.primed = true;
+      retireOffers(state, payload);
     }),
   selectors: {
     selectAlerts: state => state.list,
@@ -95,7 +111,7 @@ export const {
   alertShown,
   alertsSummarised,
   alertsRead,
-  alertsOutdated,
+
   receiptsSent,
 } = alertsSlice.actions;
 export const { selectAlerts, selectReceipts } = alertsSlice.selectors;

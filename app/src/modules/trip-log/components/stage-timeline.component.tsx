@@ -1,5 +1,6 @@
 import { STAGE_NAMES, STAGES, type Stage } from '@landau/contract';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Card,
   Chip,
@@ -59,7 +60,9 @@ function StageStep({
       isLast={isLast}
     >
       <Row spread>
-        <Text type="strong">{STAGE_NAMES[stage]}</Text>
+        <Text type="strong" style={styles.name}>
+          {STAGE_NAMES[stage]}
+        </Text>
         {entry && (
           <Text type="strong">
             {format.time(tripTime(trip, entry.recordedAt))}
@@ -88,10 +91,15 @@ function StageStep({
 
 export function StageTimeline({ trip }: { trip: TripView }): ReactNode {
   return (
-    <Card style={{ gap: 0 }}>
+    <Card style={styles.steps}>
       {STAGES.map(stage => (
         <StageStep key={stage} trip={trip} stage={stage} />
       ))}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  steps: { gap: 0 },
+  name: { flexGrow: 1, flexBasis: 120 },
+});

@@ -12,7 +12,7 @@ import {
   type Undo,
 } from '../services/trip-log.service';
 
-function offerUndo(stage: Stage, undo: Undo): void {
+function offerUndo(stage: Stage, undo: Undo, { resting }: TapGuard): void {
   const name = STAGE_NAMES[stage];
   const report = (undone: boolean): void =>
     showToast({
@@ -26,6 +26,7 @@ function offerUndo(stage: Stage, undo: Undo): void {
     forMs: UNDO_MS,
     action: {
       label: 'Undo',
+      resting,
       onPress: () => void undo().then(report, showFailure),
     },
   });
@@ -46,7 +47,7 @@ export function useNextStage(trip: TripView) {
       return navigate('Signature', { tripId: trip.id });
     tripLog
       .logStage(trip.id, stage)
-      .then(undo => undo && offerUndo(stage, undo), showFailure);
+      .then(undo => undo && offerUndo(stage, undo, guard), showFailure);
   }
 
   return {

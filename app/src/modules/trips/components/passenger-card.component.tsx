@@ -7,7 +7,6 @@ import {
   Row,
   Text,
 } from '../../../shared/components';
-import { dotted } from '../../../shared/format/words';
 import { usePhone } from '../../account/use-phone.hook';
 
 export function PassengerCard({ trip }: { trip: Booking }): ReactNode {
@@ -17,9 +16,17 @@ export function PassengerCard({ trip }: { trip: Booking }): ReactNode {
       <Row gap="md">
         <Column fill>
           <Text type="lead">{trip.passengerName}</Text>
-          <Text type="secondary" color="muted">
-            {dotted(trip.passengerCompany, display)}
-          </Text>
+          <Row wrap style={{ columnGap: 0, rowGap: 0 }}>
+            {trip.passengerCompany && (
+              <Text
+                type="secondary"
+                color="muted"
+              >{`${trip.passengerCompany} · `}</Text>
+            )}
+            <Text type="secondary" color="muted">
+              {display}
+            </Text>
+          </Row>
         </Column>
         <RoundButton tinted icon="call" label="Call passenger" onPress={dial} />
       </Row>

@@ -9,7 +9,7 @@ import {
 } from '../../../shared/components';
 import { dotted } from '../../../shared/format/words';
 import { useFormat } from '../../../shared/hooks';
-import { STATUS_CHIPS, tripTime } from '../trip-text';
+import { onNavy, STATUS_CHIPS, tripTime } from '../trip-text';
 
 const COUNTS_DOWN_FROM_S = 12 * 3600;
 
@@ -40,7 +40,7 @@ export function PickupHeading({
           {format.time(tripTime(trip))}
         </Text>
       </Column>
-      <Chip {...chip} />
+      <Chip {...onNavy(chip)} />
     </Row>
   );
 }

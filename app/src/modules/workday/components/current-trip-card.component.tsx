@@ -17,7 +17,7 @@ import { FlightLine } from '../../flights/components/flight-line.component';
 import { StageButton } from '../../trip-log/components/stage-button.component';
 import { StageProgress } from '../../trip-log/components/stage-progress.component';
 import { WaitClock } from '../../trip-log/components/wait-clock.component';
-import { STATUS_CHIPS, tripTime } from '../../trips/trip-text';
+import { onNavy, STATUS_CHIPS, tripTime } from '../../trips/trip-text';
 import type { TripItemProps } from './trip-row.component';
 
 export function CurrentTripCard({ trip, format }: TripItemProps): ReactNode {
@@ -35,7 +35,7 @@ export function CurrentTripCard({ trip, format }: TripItemProps): ReactNode {
                 day !== 'Today' && day,
               )}
             </SectionLabel>
-            <Chip {...STATUS_CHIPS[trip.status]} />
+            <Chip {...onNavy(STATUS_CHIPS[trip.status])} />
           </Row>
           <Column>
             <Text type="display" color="onNavy">

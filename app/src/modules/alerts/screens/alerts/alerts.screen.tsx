@@ -4,6 +4,7 @@ import {
   Column,
   EmptyState,
   ListCard,
+  Row,
   Screen,
   SectionLabel,
   Text,
@@ -40,19 +41,21 @@ export function AlertsScreen(): ReactNode {
               >
                 <AlertIcon alert={alert} />
                 <Column fill>
-                  <Text type="strong">{alert.title}</Text>
-                  <Text type="secondary" color="muted">
-                    {alertBody(alert, format)}
-                  </Text>
+                  <Row style={styles.line}>
+                    <Text type="strong">{alert.title}</Text>
+                    <Text type="secondary" color="muted" style={styles.time}>
+                      {format.time(format.here(alert.createdAt))}
+                    </Text>
+                  </Row>
+                  <Row style={styles.line}>
+                    <Text type="secondary" color="muted">
+                      {alertBody(alert, format)}
+                    </Text>
+                    {isNew(alert) && (
+                      <View role="img" aria-label="Unread" style={styles.dot} />
+                    )}
+                  </Row>
                 </Column>
-                <View style={styles.stamp}>
-                  <Text type="secondary" color="muted">
-                    {format.time(format.here(alert.createdAt))}
-                  </Text>
-                  {isNew(alert) && (
-                    <View role="img" aria-label="Unread" style={styles.dot} />
-                  )}
-                </View>
               </Touchable>
             ))}
           </ListCard>

@@ -7,7 +7,8 @@ export const useAlertsStyles = themedStyles(colors => ({
     gap: SPACE.md,
     paddingVertical: SPACE.md,
   },
-  stamp: { alignItems: 'flex-end', gap: SPACE.xs, maxWidth: '30%' },
+  line: { justifyContent: 'space-between' },
+  time: { flexShrink: 0, alignSelf: 'flex-start' },
   dot: {
     width: 8,
     height: 8,
