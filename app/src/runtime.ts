@@ -69,7 +69,12 @@ export function createRuntime(devices: Devices, config: AppConfig): Runtime {
   });
 
   async function enter(account: Account): Promise<void> {
-    const tokens = new UserTokens(account.user.id, vault, repository);
+    const tokens = new UserTokens(
+      account.user.id,
+      vault,
+      repository,
+      devices.clock,
+    );
     const shift: Shift = await openShift({
       account,
       devices,
@@ -134,6 +139,9 @@ export function createRuntime(devices: Devices, config: AppConfig): Runtime {
 
   async function receiveFix(fix: Fix): Promise<void> {
     await ready();
+    // The sign-out's own stop may have failed.
+    if (phase.get().name === 'signed-out')
+      await devices.location.stop().catch(carryOn);
     const shift = currentShift();
     if (!shift) return;
     await shift.service(Tracker).receive(fix);

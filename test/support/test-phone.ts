@@ -85,15 +85,32 @@ export class TestPhone extends StandInPhone {
     await this.runtime.catchUp();
   }
 
+  get isAlive() {
+    return !this.life.signal.aborted;
+  }
+
   kill() {
     this.life.abort();
+  }
+
+  /** Waits for the app's work, which never settles if the app is killed first. */
+  unlessKilled<Result>(work: Promise<Result>) {
+    const { signal } = this.life;
+    return new Promise<Result | 'killed'>((resolve, reject) => {
+      const giveUp = () => resolve('killed');
+      if (signal.aborted) giveUp();
+      signal.addEventListener('abort', giveUp);
+      work
+        .then(resolve, reject)
+        .finally(() => signal.removeEventListener('abort', giveUp));
+    });
   }
 
   async relaunch() {
     this.kill();
     this.life = new AbortController();
     this.runtime = this.startRuntime();
-    await this.runtime.ready();
+    await this.unlessKilled(this.runtime.ready());
   }
 
   private startRuntime() {

@@ -41,9 +41,10 @@ export class Errand {
     return waiting ? this.settled() : this.run();
   }
 
-  /** Cuts a backoff short. */
-  resume(): Promise<void> {
-    return this.failures > 0 ? this.run() : this.settled();
+  /** Cuts a backoff short, also the one that a try now under way may end in. */
+  async resume(): Promise<void> {
+    await this.settled();
+    if (this.failures > 0) await this.run();
   }
 
   /** Ends a backoff whose timer may never fire, as in the background on Android. */

@@ -13,6 +13,13 @@ export interface Whereabouts {
   fresh: boolean;
 }
 
+/** iOS marks a void fix with a negative accuracy. The server would refuse an entry that carried it. */
+export const isSound = ({ lat, lng, accuracyM, atMs }: Fix): boolean =>
+  Math.abs(lat) <= 90 &&
+  Math.abs(lng) <= 180 &&
+  accuracyM >= 0 &&
+  Number.isFinite(atMs);
+
 /** Knows where the phone is, or else where it last was. */
 export class Locator {
   private last: Fix | null = null;
@@ -41,16 +48,20 @@ export class Locator {
   /** Asks for a new fix, and falls back on the last known one. Never rejects. */
   async locate(): Promise<Whereabouts> {
     const { clock, location } = this.shift.devices;
-    const fix = await new Promise<Fix | null>(resolve => {
+    const asked = { atMs: clock.now(), fix: this.last };
+    const answer = await new Promise<Fix | null>(resolve => {
       const cancel = clock.after(FIX_WAIT_MS, () => resolve(null));
       void location.requestFix(FIX_WAIT_MS).then(resolve).finally(cancel);
     });
+    // An app that was suspended meanwhile wakes somewhere else.
+    if (!this.isFresh(asked)) return { fix: asked.fix, fresh: false };
+    const fix = answer && isSound(answer) ? answer : null;
     const fresh = fix !== null && this.isFresh(fix);
     if (fix && (fresh || fix.atMs > (this.last?.atMs ?? 0))) this.note(fix);
     return { fix: this.last, fresh };
   }
 
-  private isFresh(fix: Fix): boolean {
-    return Math.abs(this.shift.devices.clock.now() - fix.atMs) <= FRESH_FOR_MS;
+  private isFresh({ atMs }: { atMs: number }): boolean {
+    return Math.abs(this.shift.devices.clock.now() - atMs) <= FRESH_FOR_MS;
   }
 }

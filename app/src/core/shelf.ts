@@ -4,6 +4,15 @@ import { StorageFailure } from './storage-failure';
 /** Wraps each write, to report its failure or to skip it. */
 type WriteGuard = (write: () => Promise<void>) => Promise<void>;
 
+/** A damaged value reads as missing: no retry mends it, and it must not lock up the rest. */
+function parse<Value>(json: string | null): Value | null {
+  try {
+    return JSON.parse(json ?? 'null') as Value | null;
+  } catch {
+    return null;
+  }
+}
+
 /** JSON values under one prefix of the phone's storage. */
 export class Shelf {
   constructor(
@@ -17,9 +26,7 @@ export class Shelf {
   }
 
   async read<Value>(key: string): Promise<Value | null> {
-    return JSON.parse(
-      (await this.storage.getItem(this.prefix + key)) ?? 'null',
-    ) as Value | null;
+    return parse<Value>(await this.storage.getItem(this.prefix + key));
   }
 
   async readAll<Value>(): Promise<Value[]> {
@@ -28,9 +35,9 @@ export class Shelf {
     const pairs = await this.storage.multiGet(
       keys.map(key => this.prefix + key),
     );
-    return pairs.flatMap(([, json]) =>
-      json === null ? [] : [JSON.parse(json) as Value],
-    );
+    return pairs
+      .map(([, json]) => parse<Value>(json))
+      .filter(value => value !== null);
   }
 
   async keys(): Promise<string[]> {

@@ -92,6 +92,7 @@ export async function openShift({
     api.close();
     persistor.pause();
   });
+  shift.onEnd(parts.devices.presence.onChange(() => void shift.flushCache()));
 
   try {
     await Promise.all(RESTORED.map(kind => shift.service(kind).restore()));

@@ -48,7 +48,9 @@ export async function openStore(
   cache: Shelf,
 ): Promise<{ store: Store; persistor: Persistor }> {
   // Read here, because redux-persist overwrites the cache when its own first read fails.
-  const saved = await cache.read<string>(STORE_KEY);
+  const read = (): Promise<string | null> => cache.read<string>(STORE_KEY);
+  // One that stays unreadable is fetched again, or it would lock the unsent work in.
+  const saved = await read().catch(read).catch(read).catch(carryOn);
   const reducer = persistReducer<ReturnType<typeof rootReducer>>(
     {
       key: STORE_KEY,

@@ -40,7 +40,11 @@ export class QueueStore {
       refusal: null,
     };
     return this.inTurn(async () => {
-      await this.shelf.write(id, item);
+      await this.shelf.write(id, item).catch(async (error: unknown) => {
+        // iOS keeps a failed write in memory and stores it with the next one.
+        await this.shelf.remove([id]).catch(carryOn);
+        throw error;
+      });
       this.shift.dispatch(itemsStored([item]));
     });
   }

@@ -78,6 +78,10 @@ export class UploadQueue {
     };
   }
 
+  isHeld({ id }: QueueItem): boolean {
+    return this.held.has(id);
+  }
+
   async retry({ id, tripId }: QueueItem): Promise<void> {
     await this.store.change(id, item => ({ ...item, refusal: null }));
     this.send(tripId);

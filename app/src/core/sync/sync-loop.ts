@@ -13,6 +13,7 @@ export class SyncLoop {
   private readonly keepers: ((reply: SyncReply) => Promise<void>)[] = [];
   private waitingPoll: AbortController | null = null;
   private wantsAnswerNow = true;
+  private wantsSnapshot = false;
   private listensBehind = false;
 
   constructor(private readonly shift: Shift) {
@@ -56,6 +57,11 @@ export class SyncLoop {
     this.keepers.push(keep);
   }
 
+  /** Has the next sync bring every open trip, for when the phone cannot tell which still stand. */
+  askForSnapshot(): void {
+    this.wantsSnapshot = true;
+  }
+
   /** Settles, never rejecting, once the server has been asked for news. */
   refresh(): Promise<void> {
     this.wantsAnswerNow = true;
@@ -81,7 +87,7 @@ export class SyncLoop {
     this.waitingPoll = waitingPoll;
     this.wantsAnswerNow = false;
     const query = {
-      cursor: shift.select(cursorSlice.selectSlice),
+      cursor: this.wantsSnapshot ? '' : shift.select(cursorSlice.selectSlice),
       wait: waitingPoll ? MAX_WAIT_S : 0,
     };
     try {
@@ -108,6 +114,7 @@ export class SyncLoop {
   private async apply(reply: SyncReply): Promise<void> {
     for (const keep of this.keepers) await keep(reply).catch(carryOn);
     this.shift.dispatch(synced(reply));
+    if (reply.reset) this.wantsSnapshot = false;
     await this.shift.flushCache();
   }
 }

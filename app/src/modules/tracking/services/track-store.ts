@@ -18,13 +18,9 @@ type Row = [
   heading: number | null,
 ];
 
-export interface TrackedTrip {
-  tripId: string;
-  assignment: number;
-}
-
-export interface Chunk extends TrackedTrip {
+export interface Chunk {
   id: string;
+  tripId: string;
   rows: Row[];
   /** The store's elapsed time at the last row. */
   elapsedMs: number;
@@ -55,6 +51,8 @@ export const positionsIn = ({ tripId, rows }: Chunk): PositionInput[] =>
 export class TrackStore {
   private readonly shelf: Shelf;
   private readonly chunks = new Map<string, Chunk>();
+  /** Chunks that differ from their keys. A failed write is made good with the next. */
+  private readonly unsaved = new Set<Chunk>();
   private readonly inTurn = takeTurns();
   private open: Chunk | null = null;
   private loaded = false;
@@ -81,20 +79,10 @@ export class TrackStore {
   }
 
   /** A position that cannot be written still uploads from memory. */
-  append({ tripId, assignment }: TrackedTrip, fix: Fix): Promise<void> {
+  append(tripId: string, fix: Fix): Promise<void> {
     let chunk = this.open;
-    if (
-      chunk?.tripId !== tripId ||
-      chunk.assignment !== assignment ||
-      chunk.rows.length >= CHUNK_ROWS
-    ) {
-      chunk = this.open = {
-        id: uuid(),
-        tripId,
-        assignment,
-        rows: [],
-        elapsedMs: 0,
-      };
+    if (chunk?.tripId !== tripId || chunk.rows.length >= CHUNK_ROWS) {
+      chunk = this.open = { id: uuid(), tripId, rows: [], elapsedMs: 0 };
     }
     chunk.rows.push(rowOf(fix));
     chunk.elapsedMs = this.tick();
@@ -134,11 +122,13 @@ export class TrackStore {
 
   private save(chunks: Chunk[]): Promise<void> {
     return this.inTurn(async () => {
-      await this.shelf.remove(
-        chunks.flatMap(chunk => (chunk.rows.length === 0 ? chunk.id : [])),
-      );
-      for (const chunk of chunks) {
-        if (chunk.rows.length > 0) await this.shelf.write(chunk.id, chunk);
+      for (const chunk of chunks) this.unsaved.add(chunk);
+      const emptied = [...this.unsaved].filter(({ rows }) => rows.length === 0);
+      await this.shelf.remove(emptied.map(chunk => chunk.id));
+      for (const chunk of emptied) this.unsaved.delete(chunk);
+      for (const chunk of this.unsaved) {
+        await this.shelf.write(chunk.id, chunk);
+        this.unsaved.delete(chunk);
       }
     });
   }

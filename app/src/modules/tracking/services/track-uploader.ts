@@ -2,7 +2,6 @@ import { routes } from '@landau/contract';
 import { selectQueue } from '../../../core/queue/queue.slice';
 import type { Shift } from '../../../core/shift';
 import { carryOn } from '../../../core/turns';
-import { selectTrip } from '../../trips/store/trips.selector';
 import { positionsIn, type Chunk, type TrackStore } from './track-store';
 
 // Batches grow from this size while they succeed, so that a weak signal can carry them too.
@@ -38,17 +37,9 @@ export class TrackUploader {
 
   private async nextBatch(limit: number): Promise<Chunk[]> {
     const chunks = await this.store.all();
-    await this.store
-      .removerOf(chunks.filter(chunk => this.wasUndone(chunk)))()
-      .catch(carryOn);
     let rows = 0;
     return chunks
-      .filter(
-        chunk =>
-          chunk.rows.length > 0 &&
-          !this.awaitsStart(chunk) &&
-          !this.wasUndone(chunk),
-      )
+      .filter(chunk => !this.awaitsStart(chunk))
       .filter(chunk => (rows += chunk.rows.length) <= limit);
   }
 
@@ -61,11 +52,5 @@ export class TrackUploader {
           item.kind === 'logStage' &&
           item.body.stage === 'en_route',
       );
-  }
-
-  /** The driver took the start back, so dispatch has no claim on where they were. */
-  private wasUndone({ tripId, assignment }: Chunk): boolean {
-    const trip = this.shift.select(selectTrip(tripId));
-    return trip?.status === 'accepted' && trip.assignment === assignment;
   }
 }

@@ -1,12 +1,13 @@
 import type { Fix } from '../../../core/devices';
 import type { Errand } from '../../../core/errand';
-import { Locator } from '../../../core/locator';
+import { isSound, Locator } from '../../../core/locator';
 import { selectQueue } from '../../../core/queue/queue.slice';
+import { UploadQueue } from '../../../core/queue/upload-queue';
 import type { Shift } from '../../../core/shift';
 import { SyncLoop } from '../../../core/sync/sync-loop';
 import { positionsCounted } from '../../../core/health.slice';
 import { carryOn } from '../../../core/turns';
-import { selectCurrentTrip } from '../../trips/store/trips.selector';
+import { entryFor, selectCurrentTrip } from '../../trips/store/trips.selector';
 import { mayLocate } from '../location-problems';
 import { locationAccessRead } from '../store/location-access.slice';
 import { FixSampler } from './fix-sampler';
@@ -22,7 +23,8 @@ export class Tracker {
   private readonly store: TrackStore;
   private readonly upload: Errand;
   private readonly steerGps: Errand;
-  private sampler = new FixSampler();
+  private readonly unsampled: Fix[] = [];
+  private sampling: { tripId: string; sampler: FixSampler } | null = null;
   /** Unknown at launch, as the system may have restarted the GPS by itself. */
   private gpsOn: boolean | null = null;
 
@@ -30,9 +32,7 @@ export class Tracker {
     this.store = new TrackStore(shift.work, shift.devices.clock);
     const uploader = new TrackUploader(shift, this.store);
     this.upload = shift.errand(() =>
-      uploader
-        .send()
-        .finally(() => shift.dispatch(positionsCounted(this.store.count))),
+      uploader.send().finally(() => this.showCount()),
     );
     this.steerGps = shift.errand(() => this.switchGps());
   }
@@ -43,11 +43,11 @@ export class Tracker {
 
   start(): void {
     const { shift } = this;
-    shift.watch(selectTrackedId, () => {
-      this.sampler = new FixSampler();
-      void this.steerGps.run();
+    shift.watch(selectTrackedId, () => void this.steerGps.run());
+    shift.watch(selectQueue, () => {
+      void this.record();
+      void this.upload.runUnlessBackingOff();
     });
-    shift.watch(selectQueue, () => void this.upload.runUnlessBackingOff());
     // The driver may be back from Settings.
     shift.onEnd(
       shift.devices.presence.onChange(() => void this.steerGps.run()),
@@ -63,15 +63,32 @@ export class Tracker {
 
   /** Settles once the fix is stored. */
   async receive(fix: Fix): Promise<void> {
+    if (!isSound(fix)) return;
     this.shift.service(Locator).note(fix);
+    this.unsampled.push(fix);
+    await this.record();
+  }
+
+  /** Stores nothing while the start can be undone: dispatch would have no claim on it. */
+  private async record(): Promise<void> {
     const trip = this.shift.select(selectCurrentTrip);
-    const kept = trip ? this.sampler.take(fix) : [];
-    if (!trip || kept.length === 0) return;
-    const tracked = { tripId: trip.id, assignment: trip.assignment };
+    const start = trip && entryFor(trip, 'en_route')?.unsent;
+    if (start && this.shift.service(UploadQueue).isHeld(start)) return;
+    const fixes = this.unsampled.splice(0);
+    if (!trip) return;
+    if (this.sampling?.tripId !== trip.id)
+      this.sampling = { tripId: trip.id, sampler: new FixSampler() };
+    const { sampler } = this.sampling;
+    const kept = fixes.flatMap(fix => sampler.take(fix));
+    if (kept.length === 0) return;
     await Promise.all(
-      kept.map(position => this.store.append(tracked, position).catch(carryOn)),
+      kept.map(fix => this.store.append(trip.id, fix).catch(carryOn)),
     );
-    void this.upload.runUnlessBackingOff();
+    void this.upload.runUnlessBackingOff().then(() => this.showCount());
+  }
+
+  private showCount(): void {
+    this.shift.dispatch(positionsCounted(this.store.count));
   }
 
   private async switchGps(): Promise<void> {

@@ -15,7 +15,7 @@ import type { Shift } from '../../../core/shift';
 import { selectOffline } from '../../../core/health.slice';
 import { takeTurns } from '../../../core/turns';
 import { tripStarted } from '../../trips/store/starts.slice';
-import { entryFor, selectTrip } from '../../trips/store/trips.selector';
+import { selectTrip } from '../../trips/store/trips.selector';
 import { subjectOf } from '../../trips/trip-text';
 import { keptAsEvidence } from '../store/evidence.slice';
 
@@ -42,6 +42,7 @@ export class TripLogService {
   private readonly queue: UploadQueue;
   private readonly locator: Locator;
   private readonly inTurn = takeTurns();
+  private lastCompleted: Booking | null = null;
   private endUndoWait = (): void => undefined;
 
   constructor(private readonly shift: Shift) {
@@ -52,9 +53,13 @@ export class TripLogService {
   start(): void {
     const { shift } = this;
     this.queue.beforeDeleting(async ({ evidenceOnly }, { tripLabel }) => {
-      if (evidenceOnly) shift.dispatch(keptAsEvidence(tripLabel));
+      if (!evidenceOnly) return;
+      shift.dispatch(keptAsEvidence(tripLabel));
+      await shift.flushCache();
     });
-    shift.onEnd(shift.devices.presence.onChange(() => this.endUndoWait()));
+    shift.onEnd(
+      shift.devices.presence.onChange(inFront => inFront || this.endUndoWait()),
+    );
     shift.onEnd(() => this.endUndoWait());
   }
 
@@ -93,13 +98,13 @@ export class TripLogService {
   ): Promise<void> {
     const recordedAt = this.now();
     return this.inTurn(async () => {
-      const current = this.shift.select(selectTrip(trip.id));
-      if (current && entryFor(current, 'dropped_off')?.unsent) return;
+      if (this.wasJustCompleted(trip)) return;
       const entry = await this.holdEntry(trip, {
         stage: 'dropped_off',
         recordedAt,
         signature: { ...signature, id: uuid() },
       });
+      this.lastCompleted = trip;
       this.endUndoWait();
       void this.placeAndRelease(entry);
     });
@@ -122,6 +127,15 @@ export class TripLogService {
         kind: 'reportProblem',
         body,
       }),
+    );
+  }
+
+  /** A trip whose refused signature was discarded is open again, and takes a new one. */
+  private wasJustCompleted({ id, assignment }: Booking): boolean {
+    return (
+      this.lastCompleted?.id === id &&
+      this.lastCompleted.assignment === assignment &&
+      this.shift.select(selectTrip(id))?.status !== 'passenger_on_board'
     );
   }
 

@@ -4,7 +4,7 @@ import type { Shift } from '../../../core/shift';
 import { SyncLoop } from '../../../core/sync/sync-loop';
 import { carryOn } from '../../../core/turns';
 import { tripsRepository } from '../repositories/trips.repository';
-import { offerDeclined } from '../store/trips.slice';
+import { assignmentEnded } from '../store/trips.slice';
 import { TripKeeper } from './trip-keeper.service';
 
 /** Answers go straight to the server. Queued, they could win a trip long after it had gone. */
@@ -23,7 +23,7 @@ export class OffersService {
     reason: string | null,
   ): Promise<void> {
     await this.answering(tripsRepository(this.shift.api).decline(id, reason));
-    this.shift.dispatch(offerDeclined({ id, assignment }));
+    this.shift.dispatch(assignmentEnded({ id, assignment }));
   }
 
   private answering<Reply>(call: Promise<Reply>): Promise<Reply> {

@@ -8,8 +8,14 @@ import { UploadQueue } from '../../../core/queue/upload-queue';
 import type { Shelf } from '../../../core/shelf';
 import type { Shift } from '../../../core/shift';
 import { SyncLoop } from '../../../core/sync/sync-loop';
+import { selectHasSynced } from '../../../core/sync/sync.slice';
 import { carryOn, takeTurns } from '../../../core/turns';
-import { isGone, tripsReceived, tripsSlice } from '../store/trips.slice';
+import {
+  assignmentEnded,
+  isGone,
+  tripsReceived,
+  tripsSlice,
+} from '../store/trips.slice';
 
 /** Gives each trip being worked its own key. The cache may lag, and a relaunch must undo nothing. */
 export class TripKeeper {
@@ -20,8 +26,10 @@ export class TripKeeper {
   constructor(private readonly shift: Shift) {
     this.shelf = shift.cache.within('trips');
     shift.service(SyncLoop).beforeApplying(reply => this.follow(reply));
-    shift.service(UploadQueue).beforeDeleting(async ({ trip }) => {
+    shift.service(UploadQueue).beforeDeleting(async ({ trip }, item) => {
       if (trip) await this.keep(trip);
+      else if (item.kind === 'logStage')
+        await this.giveUp(item.tripId, item.body.assignment);
     });
   }
 
@@ -29,7 +37,10 @@ export class TripKeeper {
     const trips = await this.shelf.readAll<Trip>();
     const cached = this.shift.select(tripsSlice.selectSlice);
     const isSpent = (trip: Trip): boolean =>
-      isFinished(trip.status) && isFinished((cached[trip.id] ?? trip).status);
+      isFinished((cached[trip.id] ?? trip).status);
+    // Either the cache missed this trip or its key outlived it. Only the server knows which.
+    if (trips.some(trip => !cached[trip.id]))
+      this.shift.service(SyncLoop).askForSnapshot();
     for (const trip of trips) this.kept.set(trip.id, trip);
     this.shift.dispatch(tripsReceived(trips));
     await this.drop(trips.filter(isSpent)).catch(carryOn);
@@ -39,12 +50,24 @@ export class TripKeeper {
   keep(trip: Trip): Promise<void> {
     // A slow reply must not bring back a trip that a sync has since removed.
     const isListed = (): boolean =>
+      !this.shift.select(selectHasSynced) ||
       trip.id in this.shift.select(tripsSlice.selectSlice);
     return this.inTurn(async () => {
       if (!isListed()) return;
       this.shift.dispatch(tripsReceived([trip]));
       await this.write(trip);
       if (!isListed()) await this.drop([trip]);
+    });
+  }
+
+  /** Left until the sync, a trip that was taken away would fall back a stage and be tracked again. */
+  private giveUp(id: string, assignment?: number): Promise<void> {
+    return this.inTurn(async () => {
+      const trip = this.shift.select(tripsSlice.selectSlice)[id];
+      if (!trip || trip.assignment !== assignment) return;
+      this.shift.dispatch(assignmentEnded(trip));
+      await this.shift.flushCache();
+      await this.drop([trip]);
     });
   }
 

@@ -25,7 +25,7 @@ export const tripsSlice = createSlice({
     tripsReceived: (trips, { payload }: PayloadAction<Trip[]>) =>
       take(trips, payload),
     /** Spares a later offer of the same trip. */
-    offerDeclined: (
+    assignmentEnded: (
       trips,
       { payload }: PayloadAction<Pick<Trip, 'id' | 'assignment'>>,
     ) =>
@@ -46,7 +46,7 @@ export const tripsSlice = createSlice({
     }),
 });
 
-export const { tripsReceived, offerDeclined } = tripsSlice.actions;
+export const { tripsReceived, assignmentEnded } = tripsSlice.actions;
 
 /** A snapshot lists every open trip, but only the latest of the finished ones. */
 export const isGone = (trip: Trip, reply: SyncReply): boolean =>
