@@ -8,7 +8,14 @@ import {
   tripRecord,
 } from '../schemas/platform';
 import { vehiclePosition } from '../schemas/position';
-import { byId, cursor, id, listOf, longPoll } from '../schemas/primitives';
+import {
+  byId,
+  cursor,
+  exactlyNamed,
+  id,
+  listOf,
+  longPoll,
+} from '../schemas/primitives';
 import type { Route } from './route';
 import { uploadRoutes } from './upload.routes';
 
@@ -20,7 +27,7 @@ export const platformRoutes = {
     path: '/platform/company',
     access: 'platform',
     summary: "Set the company's name, logo, dispatch phone and country",
-    body: companyInput,
+    body: exactlyNamed(companyInput),
     reply: company,
   },
   putUser: {
@@ -38,7 +45,7 @@ export const platformRoutes = {
     path: '/platform/trips/:id',
     summary:
       'Create or replace a trip. A new `driverId` offers it to that driver',
-    body: tripInput,
+    body: exactlyNamed(tripInput),
   },
   cancelTrip: {
     ...onTrip,

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { bodyBytesFor, MAX_SIGNATURE_BYTES } from '../schemas/image';
 import { messageInput } from '../schemas/message';
 import { positionBatch, positionReceipt } from '../schemas/position';
-import { byId } from '../schemas/primitives';
+import { byId, exactlyNamed } from '../schemas/primitives';
 import { uploadReceipt } from '../schemas/trip';
 import { extrasInput, logEntryInput, problemInput } from '../schemas/trip-log';
 import type { Route } from './route';
@@ -20,7 +20,7 @@ export const uploadRoutes = {
     method: 'post',
     path: '/trips/:id/log-entries',
     summary: 'Log the next stage. 202 when it is only kept as evidence',
-    body: logEntryInput,
+    body: exactlyNamed(logEntryInput),
     maxBodyBytes: bodyBytesFor(MAX_SIGNATURE_BYTES),
   },
   saveExtras: {

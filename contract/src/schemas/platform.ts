@@ -67,7 +67,10 @@ export const tripInput = z.object({
     .max(MAX_STOPS)
     .nullish(),
   pickupAt: instant,
-  pickupTimeZone: optional(text(64)),
+  // An abbreviation would be misread: BST as Bangladesh, EST as having no summer time.
+  pickupTimeZone: optional(
+    text(64).regex(/\/|^UTC$/, 'Must be a zone name like America/Chicago'),
+  ),
   flightCarrier: optional(text(10)),
   flightNumber: optional(text(16)),
   flightDate: optional(calendarDate),

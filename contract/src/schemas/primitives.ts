@@ -8,18 +8,43 @@ const expecting = (message: string) => ({
     issue.input === undefined ? 'Required' : message,
 });
 
-/** Text exactly as typed, for passwords and opaque tokens. */
-export const verbatim = (max: number) =>
-  z
-    .string(expecting('Must be text'))
+const anyText = z.string(expecting('Must be text'));
+
+const storable = (schema: z.ZodString, max: number) =>
+  schema
     .max(max, { error: `Use at most ${max} characters`, abort: true })
     .refine(
       value => !UNSTORABLE.test(value),
       'Holds a NUL or broken character',
     );
 
+/** Text exactly as typed, for passwords and opaque tokens. */
+export const verbatim = (max: number) => storable(anyText, max);
+
 export const text = (max: number, whenBlank = 'Required') =>
-  verbatim(max).trim().min(1, whenBlank);
+  storable(anyText.trim(), max).min(1, whenBlank);
+
+const bareName = (name: string) => name.replace(/[\s_-]/g, '').toLowerCase();
+
+/** Unknown fields are ignored, but `driver_id` must not pass for "no driver". */
+export const exactlyNamed = <Schema extends z.ZodObject>(schema: Schema) => {
+  const names = new Map(
+    Object.keys(schema.shape).map(name => [bareName(name), name]),
+  );
+  return z.preprocess((value: z.input<Schema>, context) => {
+    const isObject = typeof value === 'object' && !Array.isArray(value);
+    for (const sent in isObject ? value : {}) {
+      const meant = names.get(bareName(sent)) ?? sent;
+      if (meant === sent) continue;
+      context.addIssue({
+        code: 'custom',
+        path: [sent],
+        message: `Name it ${meant}`,
+      });
+    }
+    return value;
+  }, schema);
+};
 
 /** Missing, null and blank all mean "none". */
 export const optional = <Schema extends z.ZodType>(schema: Schema) =>
@@ -65,7 +90,28 @@ export const webAddress = trimmed(
 const hasStorableYear = (value: string) => value >= '1900' && value < '9000';
 const YEAR_RANGE = 'Must lie between the years 1900 and 8999';
 
-export const instant = trimmed(
+const OTHER_ISO_FORMS =
+  /^(\S{10})[T ](\d\d:\d\d)(:[\d.]+)? ?(?:Z|([+-]\d\d)(?::?(\d\d))?)$/i;
+
+/** Mends what databases and strftime write: a space for T, no seconds, -06 or -0600. */
+function respellInstant(value: string): string {
+  // The form that phones send, thousands at a time.
+  if (
+    typeof value !== 'string' ||
+    (value[10] === 'T' && value.length === 24 && value[23] === 'Z')
+  )
+    return value;
+  return value
+    .trim()
+    .replace(
+      OTHER_ISO_FORMS,
+      (_, day, time, seconds = ':00', hours, minutes = '00') =>
+        `${day}T${time}${seconds}${hours ? `${hours}:${minutes}` : 'Z'}`,
+    );
+}
+
+export const instant = z.preprocess(
+  respellInstant,
   z.iso
     .datetime({
       offset: true,
@@ -116,7 +162,13 @@ export const MAX_WAIT_S = 15;
 
 export const longPoll = z.object({
   cursor,
-  wait: inQuery(between(0, MAX_WAIT_S)).default(0),
+  wait: z
+    .preprocess(
+      (seconds: number | string) => Math.min(Number(seconds), MAX_WAIT_S),
+      between(0, MAX_WAIT_S),
+    )
+    .default(0)
+    .describe(`Seconds to wait for news. More counts as ${MAX_WAIT_S}`),
 });
 
 export const listOf = <Item extends z.ZodType>(item: Item) =>

@@ -5,6 +5,7 @@ import {
   amountMinor,
   between,
   choice,
+  exactlyNamed,
   id,
   instant,
   latitude,
@@ -68,7 +69,7 @@ export const logEntryInput = z
     accuracyM: optional(between(0, 40_000_000)),
     offline: z.boolean().default(false),
     lowAccuracy: z.boolean().default(false),
-    signature: optional(signatureInput),
+    signature: optional(exactlyNamed(signatureInput)),
     assignment,
   })
   .refine(isWholePlace, HALF_A_PLACE)

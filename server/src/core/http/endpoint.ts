@@ -7,6 +7,7 @@ import {
   type RouteRequest,
 } from '@landau/contract';
 import express, { type Request, type RequestHandler } from 'express';
+import { isUtf8 } from 'node:buffer';
 import { promisify } from 'node:util';
 import type * as z from 'zod';
 import { ApiError } from './api-error';
@@ -43,6 +44,11 @@ export function endpoint<R extends Route, Caller>(
     express.json({
       limit: route.maxBodyBytes ?? MAX_BODY_BYTES,
       type: () => true,
+      verify(_request, _response, bytes, charset) {
+        // Decoding would quietly put U+FFFD in place of each accented letter.
+        if (charset === 'utf-8' && !isUtf8(bytes))
+          throw new ApiError('invalid', 'The body is not in UTF-8');
+      },
     }),
   );
   const contentType = route.replyType ?? 'application/json; charset=utf-8';
