@@ -1,6 +1,7 @@
 import { company, type Company, type CompanyInput } from '@landau/contract';
 import { randomUUID } from 'node:crypto';
 import type { DataSource, EntityManager } from 'typeorm';
+import { wouldChange } from '../../core/equality';
 import { hashSecret, newSecret } from '../../core/secrets';
 import { CompanyEntity } from './company.entity';
 import { advanceCompanyFeed } from './feeds';
@@ -53,10 +54,10 @@ export const updateCompany = (
   input: CompanyInput,
 ): Promise<Company> =>
   db.transaction(async manager => {
-    await manager.update(CompanyEntity, id, {
-      ...input,
-      country: input.country ?? DEFAULT_COUNTRY,
-    });
-    await advanceCompanyFeed(manager, id);
+    const details = { ...input, country: input.country ?? DEFAULT_COUNTRY };
+    if (wouldChange(await readCompany(manager, id), details)) {
+      await manager.update(CompanyEntity, id, details);
+      await advanceCompanyFeed(manager, id);
+    }
     return readCompany(manager, id);
   });

@@ -112,14 +112,14 @@ export class SignInService {
     device: DeviceToken,
   ): Promise<void> {
     return this.db.transaction(async manager => {
-      if (
-        !(await manager.findOne(SignInEntity, {
-          where: { id: signInId },
-          lock: FOR_CHANGE,
-        }))
-      ) {
-        throw notSignedIn();
-      }
+      // Checked again under lock, or the token could outlive a deactivation or sign-out.
+      const user = await lockUser(manager, { id: userId });
+      if (!user?.active) throw accountDisabled();
+      const signIn = await manager.findOne(SignInEntity, {
+        where: { id: signInId },
+        lock: FOR_CHANGE,
+      });
+      if (!signIn) throw notSignedIn();
       await manager.delete(DeviceTokenEntity, { signInId });
       await manager.upsert(
         DeviceTokenEntity,
