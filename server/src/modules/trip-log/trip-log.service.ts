@@ -46,7 +46,8 @@ export async function logStage(
 ): Promise<UploadOutcome> {
   const { manager, caller, trip } = upload;
   const earlier = await findEarlierTry(upload, LogEntryEntity, input.id);
-  if (earlier) return earlier.evidenceOnly ? 'evidence' : 'applied';
+  if (earlier?.stage === input.stage)
+    return earlier.evidenceOnly ? 'evidence' : 'applied';
 
   // A driver cannot claim an assignment later than the last one they accepted.
   const madeUnder = Math.min(assignment, upload.acceptedAssignment);
