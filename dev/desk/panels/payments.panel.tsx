@@ -15,12 +15,14 @@ export function PaymentsPanel({ paymentMode }: DeskState): ReactNode {
           ['approve', 'Approve'],
           ['decline', 'Decline'],
           ['stall', 'Stall'],
+          ['hang', 'Time out'],
         ]}
         onChoose={mode => run(() => askDesk('payments', { mode }))}
       />
       <p className="hint">
-        A stalled charge stays pending until you choose Approve or Decline. Each
-        trip's record lists its payments.
+        Stall answers "pending". Time out takes the money and never answers.
+        Either stays pending until you choose Approve or Decline. Each trip's
+        record lists its payments.
       </p>
     </section>
   );
