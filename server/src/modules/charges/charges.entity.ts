@@ -10,7 +10,7 @@ export class FareEntity {
   @Column('jsonb', { nullable: true }) card!: TripInput['card'];
 }
 
-/** Only the row of the trip's present driver counts. Others are evidence. */
+/** Only the row of the trip's present driver counts. */
 @Entity('trip_extras')
 export class ExtrasEntity {
   @PrimaryColumn('uuid') tripId!: string;

@@ -30,24 +30,46 @@ async function requireChangeable(
   }
 }
 
+/** Only in the event feed: a stored row would join the bill if the trip came back to this driver. */
+async function keepAsEvidence(
+  { manager, caller, trip }: Upload,
+  input: ExtrasInput,
+): Promise<UploadOutcome> {
+  const data = { ...input, evidenceOnly: true };
+  const [last] = await manager.query<{ data: object }[]>(
+    `SELECT data FROM events
+     WHERE "companyId" = $1 AND "tripId" = $2 AND "driverId" = $3 AND type = 'extras_saved'
+     ORDER BY id DESC LIMIT 1`,
+    [caller.companyId, trip.id, caller.id],
+  );
+  if (!isSame(data, last?.data))
+    await recordEvent(manager, caller, {
+      type: 'extras_saved',
+      tripId: trip.id,
+      data,
+    });
+  return 'evidence';
+}
+
 export async function saveExtras(
   upload: Upload,
   input: ExtrasInput,
 ): Promise<UploadOutcome> {
   const { manager, caller, trip } = upload;
-  const evidenceOnly = upload.acceptedAssignment !== trip.assignment;
+  if (upload.acceptedAssignment !== trip.assignment)
+    return keepAsEvidence(upload, input);
   const key = { tripId: trip.id, driverId: caller.id };
   const extras = { ...key, ...input };
 
   if (!isSame(extras, await manager.findOneBy(ExtrasEntity, key))) {
-    if (!evidenceOnly) await requireChangeable(upload, input);
+    await requireChangeable(upload, input);
     await manager.upsert(ExtrasEntity, extras, ['tripId', 'driverId']);
     await changeTrip(manager, trip);
     await recordEvent(manager, caller, {
       type: 'extras_saved',
       tripId: trip.id,
-      data: { ...input, evidenceOnly },
+      data: { ...input, evidenceOnly: false },
     });
   }
-  return evidenceOnly ? 'evidence' : 'applied';
+  return 'applied';
 }

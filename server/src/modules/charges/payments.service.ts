@@ -1,6 +1,7 @@
 import type { Charges, Payment, PaymentInput } from '@landau/contract';
 import { randomUUID } from 'node:crypto';
 import type { DataSource, EntityManager } from 'typeorm';
+import { brokenUniqueKey } from '../../core/database/failures';
 import { wouldChange } from '../../core/equality';
 import { ApiError, notFound } from '../../core/http/api-error';
 import type { Caller } from '../accounts/gate';
@@ -26,6 +27,12 @@ function requirePermission(caller: Caller): void {
   }
 }
 
+const keyReused = (): ApiError =>
+  new ApiError(
+    'key_reused',
+    'This idempotency key belongs to a different charge',
+  );
+
 /** Stores a pending payment under the trip's lock, or finds the one that this key made. */
 async function reserve(
   manager: EntityManager,
@@ -40,12 +47,7 @@ async function reserve(
     companyId,
     idempotencyKey,
   });
-  if (earlier && wouldChange(earlier, asked)) {
-    throw new ApiError(
-      'key_reused',
-      'This idempotency key belongs to a different charge',
-    );
-  }
+  if (earlier && wouldChange(earlier, asked)) throw keyReused();
   if (earlier) return { payment: earlier, isNew: false };
 
   if (currentDriverOf(trip) !== caller.id) throw notFound('Trip');
@@ -80,7 +82,10 @@ async function reserve(
     idempotencyKey,
     createdAt: new Date(),
   };
-  await manager.insert(PaymentEntity, payment);
+  await manager.insert(PaymentEntity, payment).catch((error: unknown) => {
+    // The trip's lock does not hold off the same key on another trip.
+    throw brokenUniqueKey(error) ? keyReused() : error;
+  });
   await bookNextTry(manager, payment);
   await announcePayment(manager, trip, payment);
   return { payment, isNew: true };

@@ -17,6 +17,7 @@ import {
 
 const FIRST_WAIT_MS = GATEWAY_TIMEOUT_MS + 2 * SECOND_MS;
 const LONGEST_WAIT_MS = 15 * MINUTE_MS;
+const REJECTED = 'The payment service refused the request';
 
 export const settlementJob = defineJob<{ paymentId: string }>('settle_payment');
 
@@ -63,12 +64,7 @@ function resultOf(answer: ChargeAnswer, tries: number): Result | null {
       };
     case 'rejected':
       // After an unanswered try the card may have been charged, whatever this one says.
-      return tries === 1
-        ? {
-            status: 'failed',
-            failureReason: 'The payment service refused the request',
-          }
-        : null;
+      return tries === 1 ? { status: 'failed', failureReason: REJECTED } : null;
     case 'pending':
       return null;
   }
@@ -101,6 +97,8 @@ export class SettlementService {
         );
         return { status: 'pending' };
       });
+    if (answer.status === 'rejected')
+      this.logger.warn({ paymentId: id }, REJECTED);
 
     return this.db.transaction(async manager => {
       const trip = await lockTrip(manager, companyId, tripId);
