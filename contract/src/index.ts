@@ -1,5 +1,7 @@
 export * from './routes';
 export * from './routes/route';
+export * from './rules/flight-code';
+export * from './rules/flight-times';
 export * from './rules/geo';
 export * from './rules/itinerary';
 export * from './rules/money';

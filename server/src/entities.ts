@@ -12,6 +12,7 @@ import {
   FareEntity,
   PaymentEntity,
 } from './modules/charges/charges.entity';
+import { FlightWatchEntity } from './modules/flights/flight-watch.entity';
 import {
   MessageLogEntity,
   TemplateEntity,
@@ -30,6 +31,7 @@ export const entities = [
   DeviceTokenEntity,
   ExtrasEntity,
   FareEntity,
+  FlightWatchEntity,
   LogEntryEntity,
   MailedCodeEntity,
   MessageLogEntity,

@@ -18,6 +18,9 @@ import { directionsModule } from './modules/directions/directions.routes';
 import { DirectionsService } from './modules/directions/directions.service';
 import type { Router } from './modules/directions/router.interface';
 import { eventsModule } from './modules/events/events.routes';
+import type { FlightProvider } from './modules/flights/flight-provider.interface';
+import { watchFlight } from './modules/flights/flight-watcher';
+import { flightsModule } from './modules/flights/flights.routes';
 import { messagesSql } from './modules/messages/message-log.service';
 import { messagesModule } from './modules/messages/messages.routes';
 import { platformModule } from './modules/platform/platform.routes';
@@ -33,6 +36,7 @@ export interface ServerOptions extends HttpOptions {
   databaseUrl: string;
   tokenSecret: string;
   mailer: Mailer;
+  flightProvider: FlightProvider | null;
   router: Router | null;
   paymentGateway: PaymentGateway | null;
 }
@@ -56,7 +60,7 @@ function assemble(
     accessTokens,
     gate: new Gate(db, accessTokens),
     directions: new DirectionsService(options.router, options.logger),
-    observeTrip: async () => undefined,
+    observeTrip: watchFlight,
     tripReader: new TripReader(db, {
       ...tripLogSql('driver'),
       extras: EXTRAS_SQL,
@@ -70,6 +74,7 @@ function assemble(
     tripsModule,
     tripLogModule,
     alertsModule,
+    flightsModule,
     directionsModule,
     messagesModule,
     chargesModule,
