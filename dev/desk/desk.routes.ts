@@ -5,6 +5,10 @@ import {
   resetSampleCompany,
 } from '../sample/sample-company';
 import type { Backend } from '../services/backend';
+import {
+  flightDeskRoutes,
+  publishNewFlights,
+} from '../services/flight-desk.routes';
 import { hurryJobs } from '../services/hurry-jobs';
 import type { DeskState, ListedTrip } from './desk-state';
 
@@ -15,9 +19,17 @@ export async function deskRoutes(
 ): Promise<Express> {
   let apiKey = openSampleCompany(backend, pagesUrl);
   await apiKey;
+  await publishNewFlights(backend);
+
+  async function startAfresh(): Promise<string> {
+    backend.flights.timetable.clear();
+    await backend.db.query('DELETE FROM flight_answers');
+    return resetSampleCompany(backend, pagesUrl);
+  }
 
   return express()
     .use(express.json())
+    .use('/flights', flightDeskRoutes(backend))
     .get('/state', async (_, response) => {
       const state: DeskState = {
         apiKey: await apiKey,
@@ -30,10 +42,11 @@ export async function deskRoutes(
         mails: backend.inbox.mails,
         paymentMode: backend.payments.control.mode,
       };
+      await publishNewFlights(backend);
       response.json(state);
     })
     .post('/reset', async (_, response) => {
-      await (apiKey = apiKey.then(() => resetSampleCompany(backend, pagesUrl)));
+      await (apiKey = apiKey.then(startAfresh));
       response.json({});
     })
     .post('/payments', async (request, response) => {

@@ -2,8 +2,9 @@ import type { Logger } from 'pino';
 import type { DataSource } from 'typeorm';
 import { createLogger } from '../../server/src/core/logger';
 import { newSecret } from '../../server/src/core/secrets';
-import { startServer } from '../../server/src/server';
+import { startServer, type RunningServer } from '../../server/src/server';
 import { optionsFrom } from '../../server/src/server-options';
+import { startFlightService, type FlightService } from './flight-service';
 import type { LocalService } from './loopback';
 import { startMailInbox, type MailInbox } from './mail-inbox';
 import { startPaymentService, type PaymentService } from './payment-service';
@@ -14,6 +15,7 @@ export interface Backend extends LocalService {
   db: DataSource;
   /** All that another server process needs to join this one. */
   settings: Record<string, string>;
+  flights: FlightService;
   inbox: MailInbox;
   payments: PaymentService;
   roads: LocalService;
@@ -31,6 +33,7 @@ export async function startBackend(
   options: BackendOptions = {},
 ): Promise<Backend> {
   const standIns = {
+    flights: await startFlightService(async () => (await starting).db),
     inbox: await startMailInbox(),
     payments: await startPaymentService(),
     roads: await startRoadService(),
@@ -42,14 +45,17 @@ export async function startBackend(
     PORT: '0',
     SMTP_URL: standIns.inbox.url,
     MAIL_FROM: 'Landau <landau@example.com>',
+    AEROAPI_URL: standIns.flights.url,
+    AEROAPI_KEY: standIns.flights.key,
     OSRM_URL: standIns.roads.url,
     PAYMENT_URL: standIns.payments.url,
     PAYMENT_KEY: standIns.payments.key,
     ...options.settings,
   };
-  const server = await startServer(
+  const starting: Promise<RunningServer> = startServer(
     optionsFrom(settings, options.logger ?? createLogger('error')),
   );
+  const server = await starting;
   return {
     ...standIns,
     settings,
