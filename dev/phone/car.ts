@@ -61,7 +61,7 @@ export function driveCar(
       if (destination) {
         // Off the street map, it keeps to a straight line.
         roads.route([gps.car, destination]).then(
-          drive => drive && (fresh.ahead = drive.path),
+          drive => drive && (fresh.ahead = [...drive.path, destination]),
           () => undefined,
         );
       }
