@@ -6,11 +6,13 @@ export const PLACEHOLDERS = [
   'vehicle',
 ] as const;
 export type Placeholder = (typeof PLACEHOLDERS)[number];
+export type PlaceholderValues = Partial<Record<Placeholder, string>>;
 
-const BRACED = /\{[^{}]*\}/g;
+const BRACED = /\{\{[^{}]*\}\}|\{[^{}]*\}/g;
 
+/** `{pickupPlace}`, `{ Pickup place }` and `{{pickup_place}}` are one placeholder. */
 function placeholderNamed(braced: string): Placeholder | undefined {
-  const name = braced.slice(1, -1).trim().toLowerCase();
+  const name = braced.replace(/[{}\s_-]/g, '').toLowerCase();
   return PLACEHOLDERS.find(known => known.toLowerCase() === name);
 }
 
@@ -23,9 +25,9 @@ export const placeholdersIn = (body: string): Placeholder[] =>
 /** A placeholder with no value stays in the text, for the driver to fill in. */
 export const fillPlaceholders = (
   body: string,
-  values: Partial<Record<Placeholder, string>>,
+  values: PlaceholderValues,
 ): string =>
   body.replace(BRACED, braced => {
     const name = placeholderNamed(braced);
-    return (name && values[name]) ?? braced;
+    return name ? (values[name] ?? `{${name}}`) : braced;
   });

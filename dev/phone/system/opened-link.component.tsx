@@ -4,6 +4,7 @@ import type { StandInPhone } from '../stand-in-phone';
 
 const APPS: [RegExp, app: string, summary: string][] = [
   [/^sms:([^?&]*).body=(.*)/, 'Messages', 'To $1\n$2'],
+  [/^tel:(.*),(.*)/, 'Phone', 'Calling $1, then extension $2'],
   [/^tel:(.*)/, 'Phone', 'Calling $1'],
   [
     /^https:\/\/www\.google\.com\/maps.*destination=([^&]*).*/,

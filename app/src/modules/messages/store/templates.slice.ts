@@ -12,3 +12,5 @@ export const templatesSlice = createSlice({
       (templates, { payload }) => payload.templates ?? templates,
     ),
 });
+
+export const selectTemplates = templatesSlice.selectSlice;
