@@ -38,6 +38,16 @@ test('an accepted trip is still accepted after a kill and a start with no signal
   expect(phone.trip(id)?.status).toBe('accepted');
 });
 
+test('a declined offer stays gone when the app is left and then killed', async () => {
+  const { phone, id } = await onShift('offered');
+  phone.wire.delayAnswers('/sync');
+  await offersOn(phone).decline(phone.trip(id), 'Vehicle in service');
+  phone.set({ airplane: true, inFront: false });
+  await phone.settle();
+  await phone.relaunch();
+  expect(phone.trip(id)).toBeUndefined();
+});
+
 test('when the system says offline but the server answers, Accept works and the queue drains', async () => {
   const { phone, id, stages } = await onShift('offered');
   const listen = jest.spyOn(phone.devices.connectivity, 'onChange');

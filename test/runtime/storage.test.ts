@@ -41,6 +41,18 @@ describe('on a full disk', () => {
     expect(phone.keysUnder('/queue/')).toEqual([]);
   });
 
+  test('a trip that arrived meanwhile is stored with its first stage', async () => {
+    const { phone, addTrip } = await onShift();
+    const makeRoom = phone.fillDisk();
+    const id = await addTrip();
+    phone.set({ airplane: true });
+    makeRoom();
+    await phone.work(id, 'en_route');
+
+    await phone.relaunch();
+    expect(phone.trip(id)?.status).toBe('en_route');
+  });
+
   test('positions raise the warning, and are stored once there is room', async () => {
     const { phone, id, fleet } = await onShift('en_route');
     phone.set({ airplane: true });

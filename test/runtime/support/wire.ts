@@ -1,5 +1,6 @@
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { decodeJwt, SignJWT } from 'jose';
+import { takeTurns } from '../../../app/src/core/turns';
 
 export const WIRE_FAULTS = [
   'lost request',
@@ -26,6 +27,7 @@ export class Wire {
   faultFor: (call: Call) => WireFault | undefined | false = () => undefined;
   /** Runs between the server's answer and the phone's hearing it. */
   onAnswer: (call: Call) => unknown = () => undefined;
+  private readonly inTurn = takeTurns();
   private tokensIssued = 0;
   private tokensExpired = 0;
 
@@ -74,8 +76,14 @@ export class Wire {
     if (fault === 'server error')
       return answer(503, '{"code":"unavailable","message":"Try again"}');
 
-    await this.ageToken(request);
-    const response = await axios.getAdapter('http')(request);
+    const send = async () => {
+      await this.ageToken(request);
+      return axios.getAdapter('http')(request);
+    };
+    // The last extras to arrive win. A test relaunches in no time, so its next would race a killed app's last.
+    const response = await (call.url.endsWith('/extras')
+      ? this.inTurn(send)
+      : send());
     call.status = response.status;
     await this.onAnswer(call);
     if (fault === 'lost reply') return lost();

@@ -13,7 +13,8 @@ import { Locator, type Whereabouts } from '../../../core/locator';
 import { UploadQueue, type HeldUpload } from '../../../core/queue/upload-queue';
 import type { Shift } from '../../../core/shift';
 import { selectOffline } from '../../../core/health.slice';
-import { takeTurns } from '../../../core/turns';
+import { carryOn, takeTurns } from '../../../core/turns';
+import { TripKeeper } from '../../trips/services/trip-keeper.service';
 import { tripStarted } from '../../trips/store/starts.slice';
 import { selectTrip } from '../../trips/store/trips.selector';
 import { subjectOf } from '../../trips/trip-text';
@@ -72,12 +73,15 @@ export class TripLogService {
     return this.inTurn(async () => {
       const trip = this.shift.select(selectTrip(tripId));
       if (!trip || nextStage(trip.status) !== stage) return null;
-      if (stage === 'en_route') this.shift.dispatch(tripStarted(tripId));
       const entry = await this.holdEntry(trip, {
         stage,
         recordedAt,
         signature: null,
       });
+      if (stage === 'en_route') {
+        this.shift.dispatch(tripStarted(tripId));
+        void this.shift.flushCache();
+      }
 
       let undoable = true;
       const undoWait = this.beginUndoWait().then(() => (undoable = false));
@@ -143,7 +147,7 @@ export class TripLogService {
     return new Date(this.shift.devices.clock.now()).toISOString();
   }
 
-  private holdEntry(
+  private async holdEntry(
     trip: Booking,
     entry: Pick<LogEntryInput, 'stage' | 'recordedAt' | 'signature'>,
   ): Promise<HeldUpload<LogEntryInput>> {
@@ -154,6 +158,7 @@ export class TripLogService {
       assignment: trip.assignment,
       offline: this.shift.select(selectOffline),
     };
+    await this.shift.service(TripKeeper).secure(trip.id).catch(carryOn);
     return this.queue.hold({ ...subjectOf(trip), kind: 'logStage', body });
   }
 

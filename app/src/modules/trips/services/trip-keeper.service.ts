@@ -60,6 +60,14 @@ export class TripKeeper {
     });
   }
 
+  /** A stored stage needs its trip at the next launch, and an earlier write of that may have failed. */
+  secure(id: string): Promise<void> {
+    return this.inTurn(async () => {
+      const trip = this.shift.select(tripsSlice.selectSlice)[id];
+      if (trip) await this.write(trip);
+    });
+  }
+
   /** Left until the sync, a trip that was taken away would fall back a stage and be tracked again. */
   private giveUp(id: string, assignment?: number): Promise<void> {
     return this.inTurn(async () => {
