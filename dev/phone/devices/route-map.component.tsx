@@ -7,10 +7,10 @@ import { toSpot, type Spot } from '../../streets/map-plane';
 import type { StreetDrawing } from '../../streets/street-drawing';
 
 const DAY_TERRAIN = {
-  land: '#E9EDF2',
-  park: '#D9E9DC',
-  water: '#C9DFF3',
-  street: '#F8FAFC',
+  land: '#E4E9F0',
+  park: '#D2E6D7',
+  water: '#BFD9F1',
+  street: '#F4F6F9',
   avenue: '#FFFFFF',
 };
 const NIGHT_TERRAIN = {
@@ -21,7 +21,7 @@ const NIGHT_TERRAIN = {
   avenue: '#2A3750',
 };
 
-const ROOM_AROUND_ROUTE = 1.4;
+const ROOM_AROUND_ROUTE = 1.5;
 // A few blocks, for a lone target or a car that has arrived.
 const MIN_SPAN = 1600;
 
@@ -29,6 +29,11 @@ const FILL: CSSProperties = {
   position: 'absolute',
   width: '100%',
   height: '100%',
+};
+const ABOVE_CREDIT: CSSProperties = {
+  ...FILL,
+  height: 'calc(100% - 18px)',
+  overflow: 'visible',
 };
 const CREDIT: CSSProperties = {
   position: 'absolute',
@@ -78,10 +83,10 @@ export function RouteMap({ car, target, path }: RouteMapProps): ReactNode {
   const shown = [start, end, ...route];
   const [left, width] = extent(shown.map(({ x }) => x));
   const [top, height] = extent(shown.map(({ y }) => y));
-  const closeness = (MIN_SPAN / Math.max(width, height)) ** 0.6;
+  const closeness = (MIN_SPAN / Math.max(width, height)) ** 0.75;
 
   return (
-    <div style={{ ...FILL, background: terrain.land }}>
+    <div style={{ ...FILL, overflow: 'clip', background: terrain.land }}>
       <svg
         role="img"
         aria-label="Route map"
@@ -89,14 +94,14 @@ export function RouteMap({ car, target, path }: RouteMapProps): ReactNode {
         viewBox={`${left} ${top} ${width} ${height}`}
         strokeLinecap="round"
         strokeLinejoin="round"
-        style={FILL}
+        style={ABOVE_CREDIT}
       >
         {city && (
           <>
             <path d={city.parks} fill={terrain.park} />
             <path d={city.openLake} fill={terrain.water} />
             <path d={city.water} fill={terrain.water} />
-            {line(city.streets, terrain.street, 4 * closeness)}
+            {line(city.streets, terrain.street, 3.5 * closeness)}
             {line(city.avenues, terrain.avenue, 7 * closeness)}
             {line(city.highways, terrain.avenue, 11 * closeness)}
           </>
@@ -117,7 +122,7 @@ export function RouteMap({ car, target, path }: RouteMapProps): ReactNode {
       <small
         style={{ ...CREDIT, color: colors.muted, background: terrain.land }}
       >
-        © OpenStreetMap contributors
+        © OpenStreetMap
       </small>
     </div>
   );

@@ -11,20 +11,18 @@ import './phone.css';
 /** Turns the phone for a screen that asks for landscape, as the native navigator would. */
 function useSideways(runtime: Runtime): boolean {
   const signedIn = useObservable(runtime.phase).name === 'signed-in';
-  const [sideways, setSideways] = useState(false);
+  const [orientation, setOrientation] = useState<unknown>();
+  useEffect(
+    () =>
+      navigationRef.addListener('options', ({ data: { options } }) =>
+        setOrientation('orientation' in options && options.orientation),
+      ),
+    [signedIn],
+  );
+  const sideways = signedIn && orientation === 'landscape';
   useEffect(() => {
-    const turn = (): void => {
-      const options: { orientation?: string } | undefined =
-        navigationRef.isReady() ? navigationRef.getCurrentOptions() : undefined;
-      setSideways(options?.orientation === 'landscape');
-      window.frameElement?.toggleAttribute(
-        'data-sideways',
-        options?.orientation === 'landscape',
-      );
-    };
-    turn();
-    return navigationRef.addListener('options', turn);
-  }, [signedIn]);
+    window.frameElement?.toggleAttribute('data-sideways', sideways);
+  }, [sideways]);
   return sideways;
 }
 

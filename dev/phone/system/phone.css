@@ -3,7 +3,7 @@
   --home-bar: 26px;
   color-scheme: light dark;
 }
-@media (max-height: 667px) {
+@media (max-height: 667px) and (max-width: 667px) {
   :root {
     --notch: 22px;
     --home-bar: 10px;
@@ -13,6 +13,9 @@
 /* A desktop browser has no notch, so its safe-area variables are given one. */
 [style*='safe-area-inset-top'] {
   padding: var(--notch) 0 var(--home-bar) !important;
+}
+body:has(.phone[data-sideways]) [style*='safe-area-inset-top'] {
+  padding: 0 var(--notch) calc(var(--home-bar) - 5px) !important;
 }
 
 body {
@@ -81,6 +84,11 @@ body {
   i {
     flex: 1;
   }
+}
+
+/* A sheet's grey backdrop is its own negative. */
+.phone:has([aria-modal]) .status-bar {
+  mix-blend-mode: normal;
 }
 
 .home-bar {
@@ -165,6 +173,7 @@ body {
   padding: 96px 24px 48px;
   background: #1c1f26;
   color: white;
+  overflow: auto;
   overflow-wrap: anywhere;
   h2,
   p {

@@ -2,7 +2,7 @@ import { SPACE, themedStyles } from '../../../../shared/theme';
 
 export const useStyles = themedStyles(colors => ({
   content: { flexGrow: 1 },
-  map: { flex: 1, minHeight: 160 },
+  map: { flex: 1, minHeight: 128 },
   summary: {
     gap: SPACE.md,
     paddingHorizontal: SPACE.lg,
