@@ -92,7 +92,7 @@ test('10,000 positions and 3 signatures outlast a relaunch, and the last cost wh
     return written.join().length;
   }
   const firstCost = await costOfDriving(200);
-  await phone.drive(9600);
+  await phone.drive(9600, { everyMs: 100, speedMps: 1000 });
   expect(await costOfDriving(200)).toBeLessThan(firstCost * 1.05);
 
   phone.kill();

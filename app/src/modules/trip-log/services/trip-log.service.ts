@@ -1,5 +1,4 @@
 import {
-  isLowAccuracy,
   nextStage,
   type Booking,
   type ExtrasInput,
@@ -19,24 +18,12 @@ import { tripStarted } from '../../trips/store/starts.slice';
 import { selectTrip } from '../../trips/store/trips.selector';
 import { subjectOf } from '../../trips/trip-text';
 import { keptAsEvidence } from '../store/evidence.slice';
+import { placeOf, pointOf, type Place } from './place';
 
 export const UNDO_MS = 5000;
 
 /** Resolves to false when it came too late. */
 export type Undo = () => Promise<boolean>;
-
-type Place = Pick<LogEntryInput, 'lat' | 'lng' | 'accuracyM' | 'lowAccuracy'>;
-
-function placeOf({ fix, fresh }: Whereabouts): Place {
-  // How exact an old fix once was says nothing of where the car is now.
-  const accuracyM = fix && fresh ? fix.accuracyM : null;
-  return {
-    lat: fix?.lat ?? null,
-    lng: fix?.lng ?? null,
-    accuracyM,
-    lowAccuracy: isLowAccuracy(accuracyM),
-  };
-}
 
 /** Stores what the driver does at the tap. The fix and the upload follow. */
 export class TripLogService {
@@ -85,7 +72,7 @@ export class TripLogService {
 
       let undoable = true;
       const undoWait = this.beginUndoWait().then(() => (undoable = false));
-      void this.placeAndRelease(entry, undoWait);
+      void this.placeAndRelease(entry, placeOf, undoWait);
       return () =>
         this.inTurn(async () => {
           const undone = undoable && (await entry.withdraw());
@@ -110,7 +97,7 @@ export class TripLogService {
       });
       this.lastCompleted = trip;
       this.endUndoWait();
-      void this.placeAndRelease(entry);
+      void this.placeAndRelease(entry, placeOf);
     });
   }
 
@@ -123,15 +110,13 @@ export class TripLogService {
   }
 
   async reportProblem(trip: Booking, details: ProblemDetails): Promise<void> {
-    const { lat, lng } = placeOf(this.locator.lastKnown());
-    const body = { ...details, id: uuid(), reportedAt: this.now(), lat, lng };
-    void this.placeAndRelease(
-      await this.queue.hold({
-        ...subjectOf(trip),
-        kind: 'reportProblem',
-        body,
-      }),
-    );
+    const point = pointOf(this.locator.lastKnown());
+    const report = await this.queue.hold({
+      ...subjectOf(trip),
+      kind: 'reportProblem',
+      body: { ...details, ...point, id: uuid(), reportedAt: this.now() },
+    });
+    void this.placeAndRelease(report, pointOf);
   }
 
   /** A trip whose refused signature was discarded is open again, and takes a new one. */
@@ -164,9 +149,10 @@ export class TripLogService {
 
   private async placeAndRelease(
     upload: HeldUpload<Place>,
+    stamp: (whereabouts: Whereabouts) => Partial<Place>,
     undoWait?: Promise<unknown>,
   ): Promise<void> {
-    await upload.amend(placeOf(await this.locator.locate()));
+    await upload.amend(stamp(await this.locator.locate()));
     await undoWait;
     upload.release();
   }
