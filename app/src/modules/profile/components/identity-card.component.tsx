@@ -1,6 +1,6 @@
 import type { Role } from '@landau/contract';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   Button,
@@ -31,6 +31,9 @@ const ROLE_NAMES: Record<Role, string> = {
   manager: 'Manager',
 };
 
+// In points at the usual text size. Below it, a surname would break mid-word.
+const ROOMY_WIDTH = 360;
+
 export function IdentityCard(): ReactNode {
   const styles = useStyles();
   const colors = useColors();
@@ -39,6 +42,8 @@ export function IdentityCard(): ReactNode {
   const company = useSelector(selectCompany);
   const photo = usePhotoChange();
   const [choosing, setChoosing] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= ROOMY_WIDTH;
   const busy = photo.uploading !== undefined;
   return (
     <>
@@ -50,7 +55,7 @@ export function IdentityCard(): ReactNode {
             disabled={busy}
             onPress={() => setChoosing(true)}
           >
-            <Avatar size={68} preview={photo.uploading} />
+            <Avatar size={roomy ? 68 : 56} preview={photo.uploading} />
             <View style={styles.badge}>
               {busy ? (
                 <ActivityIndicator color={colors.primary} aria-hidden />
@@ -60,7 +65,7 @@ export function IdentityCard(): ReactNode {
             </View>
           </Touchable>
           <Column fill>
-            <Text role="heading" type="heading">
+            <Text role="heading" type={roomy ? 'heading' : 'strong'}>
               {fullName}
             </Text>
             <Text type="secondary" color="muted">
@@ -86,8 +91,8 @@ export function IdentityCard(): ReactNode {
 const useStyles = themedStyles(colors => ({
   badge: {
     position: 'absolute',
-    right: -SPACE.xs,
-    bottom: -SPACE.xs,
+    right: -6,
+    bottom: -6,
     width: 28,
     height: 28,
     alignItems: 'center',
