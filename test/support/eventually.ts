@@ -1,17 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { waitUntil } from './wait-until';
 
-/** Repeats a check until it stops throwing, and gives its result. */
-export async function eventually<Result>(
-  check: () => Result | Promise<Result>,
-  timeoutMs = 20_000,
-) {
-  const deadline = performance.now() + timeoutMs;
-  for (;;) {
-    try {
-      return await check();
-    } catch (error) {
-      if (performance.now() > deadline) throw error;
-      await sleep(20);
-    }
-  }
-}
+/** @deprecated Import `waitUntil` instead. */
+export const eventually = waitUntil;
