@@ -7,7 +7,7 @@ import {
 } from '@landau/contract';
 import type { DataSource, EntityManager, FindOptionsWhere } from 'typeorm';
 import { brokenUniqueKey } from '../../core/database/failures';
-import { lockId } from '../../core/database/locks';
+import { FOR_CHANGE, lockId } from '../../core/database/locks';
 import { wouldChange } from '../../core/equality';
 import { ApiError, notFound } from '../../core/http/api-error';
 import { stampAfter } from '../../core/time';
@@ -30,12 +30,11 @@ export const readUser = async (
 ): Promise<User> =>
   presentUser(await manager.findOneByOrFail(UserEntity, { id }));
 
-/** As strong as a change of email needs: raising a lock midway could deadlock with a booking. */
 export const lockUser = (
   manager: EntityManager,
   where: FindOptionsWhere<UserEntity>,
 ): Promise<UserEntity | null> =>
-  manager.findOne(UserEntity, { where, lock: { mode: 'pessimistic_write' } });
+  manager.findOne(UserEntity, { where, lock: FOR_CHANGE });
 
 function nameTakenEmail(error: unknown): never {
   if (brokenUniqueKey(error) !== 'users_email_key') throw error;

@@ -19,7 +19,7 @@ export class Accounts1799300000000 implements MigrationInterface {
         id uuid PRIMARY KEY,
         "companyId" uuid NOT NULL REFERENCES companies,
         "fullName" text NOT NULL,
-        email text NOT NULL UNIQUE,
+        email text NOT NULL,
         phone text NOT NULL,
         "licenceNo" text,
         "photoId" uuid,
@@ -35,6 +35,9 @@ export class Accounts1799300000000 implements MigrationInterface {
         "feedVersion" bigint NOT NULL DEFAULT 0,
         "updatedAt" timestamptz NOT NULL
       );
+      -- Partial, so that email is not a key column: updating a key column takes
+      -- FOR UPDATE, which deadlocks with the foreign-key checks of a trip write.
+      CREATE UNIQUE INDEX users_email_key ON users (email) WHERE email IS NOT NULL;
       CREATE INDEX ON users ("companyId") WHERE "notifyNewReservations";
 
       CREATE TABLE photos (
