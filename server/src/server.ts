@@ -2,7 +2,7 @@ import type { DataSource } from 'typeorm';
 import { openDatabase } from './core/database/database';
 import { Wakeups } from './core/database/wakeups';
 import { serveHttp, type HttpOptions } from './core/http/http-server';
-import { startWorker } from './core/jobs';
+import { startWorker } from './core/job-worker';
 import type { Mailer } from './core/mail';
 import type { ServerModule } from './core/server-module';
 import { upkeepModule } from './core/upkeep';

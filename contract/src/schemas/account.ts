@@ -76,8 +76,9 @@ export const resetConfirmation = z.object({
   email,
   code: verbatim(40)
     .overwrite(typed => typed.replace(/[\s-]/g, ''))
-    .regex(
-      new RegExp(`^\\d{${CODE_DIGITS}}$`),
+    // A refinement, because `regex` would publish a pattern that rejects "1234 5678".
+    .refine(
+      code => code.length === CODE_DIGITS && /^\d+$/.test(code),
       `Enter the ${CODE_DIGITS}-digit code from the email`,
     ),
   newPassword,

@@ -1,5 +1,3 @@
-import { Logger as WorkerLogger, run, type Runner } from 'graphile-worker';
-import type { Logger } from 'pino';
 import type { EntityManager } from 'typeorm';
 
 export interface JobHandler {
@@ -39,27 +37,3 @@ export function defineJob<Payload extends object>(name: string): Job<Payload> {
     }),
   };
 }
-
-// The worker's own metadata holds job payloads, so only its message is passed on.
-export const workerLogger = (logger: Logger): WorkerLogger =>
-  new WorkerLogger(() => (level: string, message) => {
-    if (level === 'error' || level === 'warning') logger.warn(message);
-  });
-
-export const startWorker = (
-  databaseUrl: string,
-  handlers: JobHandler[],
-  logger: Logger,
-): Promise<Runner> =>
-  run({
-    connectionString: databaseUrl,
-    concurrency: 5,
-    maxPoolSize: 5,
-    pollInterval: 2000,
-    noHandleSignals: true,
-    logger: workerLogger(logger),
-    taskList: Object.fromEntries(handlers.map(job => [job.name, job.run])),
-    crontab: handlers
-      .flatMap(job => (job.schedule ? `${job.schedule} ${job.name}` : []))
-      .join('\n'),
-  });

@@ -3,7 +3,7 @@ import type { Pool, QueryResultRow } from 'pg';
 import type { Logger } from 'pino';
 import { DataSource, type DataSourceOptions } from 'typeorm';
 import type { PostgresDriver } from 'typeorm/driver/postgres/PostgresDriver.js';
-import { workerLogger } from '../jobs';
+import { createWorkerLogger } from '../job-worker';
 import { hashSecret } from '../secrets';
 import { migrations } from './migrations';
 
@@ -21,7 +21,11 @@ export async function openDatabase(
   const db = await new DataSource({
     type: 'postgres',
     // TypeORM's own URL parser knows no sockets or SSL options.
-    extra: { connectionString: url },
+    extra: {
+      connectionString: url,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
+    },
     applicationName: 'landau',
     connectTimeoutMS: 10_000,
     parseInt8: true,
@@ -30,7 +34,13 @@ export async function openDatabase(
     migrations,
     poolErrorHandler: (err: unknown) =>
       logger.warn({ err }, 'Database connection lost'),
-  }).initialize();
+  })
+    .initialize()
+    .catch(({ message, code }: NodeJS.ErrnoException) => {
+      throw new Error(
+        `DATABASE_URL: Cannot open the database (${message || code})`,
+      );
+    });
 
   await db.transaction(async lockHolder => {
     await lockHolder.query('SELECT pg_advisory_xact_lock($1)', [
@@ -38,7 +48,7 @@ export async function openDatabase(
     ]);
     await runMigrations({
       connectionString: url,
-      logger: workerLogger(logger),
+      logger: createWorkerLogger(logger),
     });
     await db.runMigrations();
   });

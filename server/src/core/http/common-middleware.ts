@@ -7,7 +7,7 @@ const REQUEST_ID = 'X-Request-Id';
 
 /** The log line and the headers that every request gets. */
 export function commonMiddleware(logger: Logger): RequestHandler[] {
-  const track: RequestHandler = (request, response, next) => {
+  const logRequest: RequestHandler = (request, response, next) => {
     const startedAt = performance.now();
     const requestId = randomUUID();
     response.setHeader(REQUEST_ID, requestId);
@@ -26,5 +26,10 @@ export function commonMiddleware(logger: Logger): RequestHandler[] {
     });
     next();
   };
-  return [track, helmet()];
+  // The API serves no documents, so it denies everything in a shorter header than the default.
+  const contentSecurityPolicy = {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  };
+  return [logRequest, helmet({ contentSecurityPolicy })];
 }

@@ -2,13 +2,13 @@ import {
   OpenApiGeneratorV31,
   OpenAPIRegistry,
 } from '@asteasolutions/zod-to-openapi';
-import { errorBody, type Route } from '@landau/contract';
+import { errorBody, routes, uploadReceipt, type Route } from '@landau/contract';
 import type * as z from 'zod';
 import { version } from '../../../package.json';
 
 const json = (schema: z.ZodType) => ({ 'application/json': { schema } });
 
-export function describeApi(routes: Route[]): object {
+export function describeApi(servedRoutes: Route[]): object {
   const registry = new OpenAPIRegistry();
   const bearers = {
     driver: 'An access token',
@@ -21,25 +21,33 @@ export function describeApi(routes: Route[]): object {
       description,
     });
   }
-  for (const route of routes) {
+  const operationIds = new Map<Route, string>(
+    Object.entries(routes).map(([name, route]) => [route, name]),
+  );
+  for (const route of servedRoutes) {
+    const content = route.replyType
+      ? { [route.replyType]: { schema: {} } }
+      : json(route.reply);
     registry.registerPath({
       method: route.method,
       path: route.path.replace(/:(\w+)/g, '{$1}'),
+      operationId: operationIds.get(route),
       summary: route.summary,
       tags: [route.access],
       security: route.access === 'public' ? [] : [{ [route.access]: [] }],
       request: {
         params: route.params,
         query: route.query,
-        body: route.body && { content: json(route.body) },
+        body: route.body && {
+          required: !route.body.safeParse({}).success,
+          content: json(route.body),
+        },
       },
       responses: {
-        200: {
-          description: 'Done',
-          content: route.replyType
-            ? { [route.replyType]: { schema: {} } }
-            : json(route.reply),
-        },
+        200: { description: 'Done', content },
+        ...(route.reply === uploadReceipt && {
+          202: { description: 'Kept as evidence only', content },
+        }),
         default: { description: 'Refused', content: json(errorBody) },
       },
     });
