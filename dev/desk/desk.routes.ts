@@ -9,6 +9,7 @@ import {
   flightDeskRoutes,
   publishNewFlights,
 } from '../services/flight-desk.routes';
+import { waitForFlightJobs } from '../services/flight-recheck';
 import { hurryJobs } from '../services/hurry-jobs';
 import type { DeskState, ListedTrip } from './desk-state';
 
@@ -22,8 +23,10 @@ export async function deskRoutes(
   await publishNewFlights(backend);
 
   async function startAfresh(): Promise<string> {
+    await waitForFlightJobs(backend.db);
+    // Delete trips before clearing the timetable, which regenerates flights for existing trips.
+    await backend.db.query('TRUNCATE trips, flight_answers CASCADE');
     backend.flights.timetable.clear();
-    await backend.db.query('DELETE FROM flight_answers');
     return resetSampleCompany(backend, pagesUrl);
   }
 

@@ -8,7 +8,7 @@ const POLL_MS = 20;
 const LONGEST_WAIT_MS = 15_000;
 
 /** Settles once no look at a flight is due or running. */
-export async function watchersAtRest(db: DataSource): Promise<void> {
+export async function waitForFlightJobs(db: DataSource): Promise<void> {
   for (let waitedMs = 0; waitedMs < LONGEST_WAIT_MS; waitedMs += POLL_MS) {
     const busy = await db.query<object[]>(
       `SELECT FROM graphile_worker.jobs
@@ -28,7 +28,7 @@ export async function recheckFlights(
 ): Promise<void> {
   if (bookings.length === 0) return;
   // A look that is under way would store its old answer as new.
-  await watchersAtRest(db);
+  await waitForFlightJobs(db);
   await db.query(
     `UPDATE flight_answers SET "askedAt" = NULL
      WHERE key LIKE ANY($1) OR (key LIKE 'airline %' AND failure IS NOT NULL)

@@ -65,7 +65,7 @@ function recordOf(plan: FlightPlan, nowMs: number): FlightRecord {
     gate_origin: standAt(origin).gate,
     terminal_destination: standAt(destination).terminal,
     gate_destination: standAt(destination).gate,
-    baggage_claim: flown > 0.5 ? String(1 + (parseInt(number) % 8)) : null,
+    baggage_claim: flown > 0 ? String(1 + (parseInt(number) % 8)) : null,
     ...timeFields('scheduled', scheduledTimes(plan)),
     ...timeFields('estimated', times),
     ...timeFields('actual', times, nowMs),

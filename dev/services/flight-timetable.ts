@@ -5,7 +5,7 @@ import { MINUTE_MS, type FlightPlan } from './flight-plan';
 import { findAirline, ROUTES } from './flight-world';
 
 /** The one number that no airline flies. */
-export const UNLISTED_NUMBER = '9999';
+const UNLISTED_NUMBER = '9999';
 
 const MET_AFTER_MS = 25 * MINUTE_MS;
 const COLLECTED_BEFORE_MS = 150 * MINUTE_MS;

@@ -30,20 +30,33 @@ export const departureOf = (leg: FlightLeg): FlightEnd => ({
   gate: leg.departureGate,
 });
 
-/** By the timetable, so that a long delay never turns an arrival into a departure. */
-export const isOutbound = (leg: FlightLeg, pickupAt: string): boolean =>
-  leg.scheduledDeparture !== null &&
-  Date.parse(leg.scheduledDeparture) > Date.parse(pickupAt);
-
-/** The end of the flight that the car goes to. */
-export const servedEnd = (leg: FlightLeg, pickupAt: string): FlightEnd =>
-  isOutbound(leg, pickupAt) ? departureOf(leg) : arrivalOf(leg);
-
 export const bestTime = (end: FlightEnd): string | null =>
   end.actual ?? end.estimated ?? end.scheduled;
 
 export const minutesBetween = (from: string, to: string): number =>
   Math.trunc((Date.parse(to) - Date.parse(from)) / 60_000);
+
+/** An arrival pickup is booked at most this long before the scheduled arrival. */
+const MAX_ARRIVAL_PICKUP_LEAD_MIN = 45;
+
+/**
+ * True if `leg` departs after `pickupAt`. A delayed departure counts only if
+ * `pickupAt` is too early to be a pickup for the scheduled arrival.
+ */
+export function isOutbound(leg: FlightLeg, pickupAt: string): boolean {
+  const getMinutesAfterPickup = (time: string | null): number =>
+    time ? minutesBetween(pickupAt, time) : 0;
+  const isDelayedDeparture =
+    getMinutesAfterPickup(bestTime(departureOf(leg))) > 0 &&
+    getMinutesAfterPickup(leg.scheduledArrival) > MAX_ARRIVAL_PICKUP_LEAD_MIN;
+  return (
+    getMinutesAfterPickup(leg.scheduledDeparture) > 0 || isDelayedDeparture
+  );
+}
+
+/** The end of the flight that the car goes to. */
+export const servedEnd = (leg: FlightLeg, pickupAt: string): FlightEnd =>
+  isOutbound(leg, pickupAt) ? departureOf(leg) : arrivalOf(leg);
 
 /** Below zero when early. */
 export function minutesLate(end: FlightEnd): number | null {

@@ -13,12 +13,12 @@ import { Failure } from '../parts/failure.component';
 const ACTIONS: [FlightAction, label: string, look?: 'danger'][] = [
   ['delay', 'Delay 15 min'],
   ['delayLong', 'Delay 1 h'],
-  ['changeGate', 'Change gate'],
-  ['changeTerminal', 'Change terminal'],
+  ['changeGate', 'New gate'],
+  ['changeTerminal', 'New terminal'],
   ['land', 'Land now'],
   ['restore', 'Back to timetable'],
   ['divert', 'Divert', 'danger'],
-  ['cancel', 'Cancel flight', 'danger'],
+  ['cancel', 'Cancel', 'danger'],
 ];
 
 function FlightCard({ flight }: { flight: ListedFlight }): ReactNode {

@@ -44,7 +44,7 @@ export function pickupStanding(
     const arrives = flight.actualArrival ? 'arrived' : 'now arrives';
     return {
       tone: 'caution',
-      text: `The plane ${arrives} ${gap} after the ${pickupTime} pickup`,
+      text: `Pickup is at ${pickupTime}, but the plane ${arrives} ${gap} later`,
     };
   }
   const relation =

@@ -1,4 +1,10 @@
-import { dayNumber, type Airport, type FlightLeg } from '@landau/contract';
+import {
+  arrivalOf,
+  bestTime,
+  dayNumber,
+  type Airport,
+  type FlightLeg,
+} from '@landau/contract';
 import { HOUR_MS } from '../../core/time';
 import { readZone } from '../../core/time-zones';
 import type { AeroAirport, AeroRecord } from './aeroapi-replies';
@@ -51,7 +57,11 @@ function statusOf(record: AeroRecord): FlightLeg['status'] {
 }
 
 /** Times at the gate, or on the runway for an airport that reports none. */
-function timesOf(record: AeroRecord, gate: 'out' | 'in', runway: 'off' | 'on') {
+function timesOf(
+  record: AeroRecord,
+  gate: 'out' | 'in',
+  runway: 'off' | 'on',
+): Record<'scheduled' | 'estimated' | 'actual' | 'best', string | null> {
   const reportsGate =
     record[`scheduled_${gate}`] ?? record[`estimated_${gate}`];
   const scheduled =
@@ -145,6 +155,7 @@ function joinDiversion(sameFlight: ProvidedLeg[]): ProvidedLeg | undefined {
   return {
     ...booked,
     divertedTo: flown.destination,
+    diversionEndsAt: bestTime(arrivalOf(flown)),
     actualDeparture: booked.actualDeparture ?? flown.actualDeparture,
     tookOffAt: booked.tookOffAt ?? flown.tookOffAt,
   };

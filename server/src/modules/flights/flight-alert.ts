@@ -72,7 +72,9 @@ export function describeNews(
     tone,
     bodyParts: [
       ...(has('cancelled') ? timed('Was', end.scheduled) : []),
-      ...(has('arrival_moved', 'resumed') ? timed('Now', bestTime(end)) : []),
+      ...(has('arrival_moved', 'resumed') && !has('landed')
+        ? timed('Now', bestTime(end))
+        : []),
       ...(place ? [`${place} · `] : []),
       passengerLabel(trip),
     ],

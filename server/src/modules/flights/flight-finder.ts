@@ -17,7 +17,7 @@ import {
   type FlightProvider,
   type ProvidedLeg,
 } from './flight-provider.interface';
-import { chooseLeg, type Pickup } from './leg-choice';
+import { chooseLeg, fitsPickup, type Pickup } from './leg-choice';
 import { providerError, type ProviderCache } from './provider-cache';
 
 const AIRLINE_FRESH_MS = 14 * DAY_MS;
@@ -26,6 +26,8 @@ const MISS_FRESH_MS = 10 * MINUTE_MS;
 // From the date's midnight in UTC: a 20-hour flight into UTC+14, and a departure from UTC-12.
 const EARLIEST_DEPARTURE_MS = -34 * HOUR_MS;
 const LATEST_DEPARTURE_MS = 36 * HOUR_MS;
+
+const MAX_PICKUP_TO_DEPARTURE_MS = 5 * HOUR_MS;
 
 const CODE_ADVICE = {
   carrier: 'Must be an airline code like BA or BAW',
@@ -56,7 +58,7 @@ const tooLongAgo = (): ApiError =>
   );
 
 function present(
-  { id: _, operator, idents, ...leg }: ProvidedLeg,
+  { id: _id, diversionEndsAt: _endsAt, operator, idents, ...leg }: ProvidedLeg,
   { carrier, number }: FlightCode,
   airlines: Airline[],
 ): Omit<Flight, 'fetchedAt' | 'stale'> {
@@ -120,7 +122,12 @@ export class FlightFinder {
     });
 
     const leg = chooseLeg(result, date, pickup);
+    // The trip's leg may depart after `horizonMs`, in which case `leg` is an earlier day's.
+    const mayBeOutOfRange =
+      pickup !== null &&
+      Date.parse(pickup.pickupAt) + MAX_PICKUP_TO_DEPARTURE_MS > horizonMs;
     if (leg) {
+      if (mayBeOutOfRange && !fitsPickup(leg, pickup)) throw tooFarAhead();
       const flight = {
         ...present(leg, code, airlines),
         fetchedAt: fetchedAt.toISOString(),
@@ -131,7 +138,7 @@ export class FlightFinder {
     if (failure) throw failure;
     // A number that flies on other days gets the benefit of the doubt for longer.
     const mustSeeMs = result.length > 0 ? LATEST_DEPARTURE_MS : 23 * HOUR_MS;
-    if (dateMs + mustSeeMs > horizonMs) throw tooFarAhead();
+    if (dateMs + mustSeeMs > horizonMs || mayBeOutOfRange) throw tooFarAhead();
     if (dateMs < departing.fromMs) throw tooLongAgo();
     throw new ApiError(
       'flight_not_found',

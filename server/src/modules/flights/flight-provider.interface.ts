@@ -14,6 +14,8 @@ export interface ProvidedLeg extends FlightLeg {
   operator: (Omit<Airline, 'name'> & { number: string }) | null;
   /** Every ICAO ident that it is sold under. */
   idents: string[];
+  /** Arrival time at `divertedTo`. A diverted leg's own arrival times can all be null. */
+  diversionEndsAt?: string | null;
 }
 
 export interface TimeSpan {

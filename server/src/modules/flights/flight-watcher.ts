@@ -21,6 +21,10 @@ import {
 
 const UNLISTED_PACE_MS = 30 * MINUTE_MS;
 
+// A slow provider must leave workers free for mail and payments.
+const MAX_CONCURRENT_LOOKUPS = 3;
+const THROTTLE_DELAY_MS = 3 * SECOND_MS;
+
 export const watchJob = defineJob<{ tripId: string }>('watch_flight');
 
 const jobKey = (tripId: string): string => `flight ${tripId}`;
@@ -92,6 +96,8 @@ function nextLookAt(
 
 /** Follows the flight of an accepted trip, one look at a time, until the passenger boards. */
 export class FlightWatcher {
+  private activeLookupCount = 0;
+
   constructor(
     private readonly db: DataSource,
     private readonly finder: FlightFinder,
@@ -110,6 +116,8 @@ export class FlightWatcher {
       return hasStarted ? locked : null;
     });
     if (!trip) return;
+    if (this.activeLookupCount >= MAX_CONCURRENT_LOOKUPS)
+      return bookLook(this.db.manager, tripId, fromNow(THROTTLE_DELAY_MS));
 
     const outcome = await this.find(trip);
     await this.whileWatched(tripId, async (manager, locked) => {
@@ -127,6 +135,7 @@ export class FlightWatcher {
 
   private async find(trip: WatchedTrip): Promise<Finding | ApiError> {
     const { pickupAt, ...flight } = subjectOf(trip);
+    this.activeLookupCount += 1;
     try {
       return await this.finder.find({
         ...flight,
@@ -136,6 +145,8 @@ export class FlightWatcher {
     } catch (error) {
       if (error instanceof ApiError) return error;
       throw error;
+    } finally {
+      this.activeLookupCount -= 1;
     }
   }
 

@@ -35,7 +35,10 @@ function gapMin(
   { pickupAt }: Pickup,
   timeOf: typeof bestTime,
 ): number {
-  const at = timeOf(servedEnd(leg, pickupAt));
+  const at =
+    timeOf(servedEnd(leg, pickupAt)) ??
+    leg.diversionEndsAt ??
+    leg.scheduledDeparture;
   if (!at) return Number.MAX_SAFE_INTEGER;
   const leadMin = minutesBetween(pickupAt, at);
   if (isOutbound(leg, pickupAt))
@@ -49,6 +52,9 @@ const distanceMin = (leg: ProvidedLeg, pickup: Pickup): number =>
     gapMin(leg, pickup, plannedTime),
     gapMin(leg, pickup, bestTime) + HANDICAP_MIN,
   );
+
+export const fitsPickup = (leg: ProvidedLeg, pickup: Pickup): boolean =>
+  distanceMin(leg, pickup) <= FITS_WITHIN_MIN;
 
 function isOnDay(end: FlightEnd, day: number, usualOffsetMin = 0): boolean {
   const at = plannedTime(end);
@@ -84,7 +90,7 @@ export function chooseLeg(
   }
 
   const distance = (leg: ProvidedLeg): number => distanceMin(leg, pickup);
-  const fits = (leg: ProvidedLeg): boolean => distance(leg) <= FITS_WITHIN_MIN;
+  const fits = (leg: ProvidedLeg): boolean => fitsPickup(leg, pickup);
   const isPickupDay =
     dayNumber(Date.parse(pickup.pickupAt), pickup.pickupUtcOffsetMin) === day;
   const matches = [

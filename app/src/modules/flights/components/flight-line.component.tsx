@@ -1,4 +1,9 @@
-import { isFinished, type Booking } from '@landau/contract';
+import {
+  awaitsPassenger,
+  isFinished,
+  isRunning,
+  type Booking,
+} from '@landau/contract';
 import type { ReactNode } from 'react';
 import { isRefusal } from '../../../core/api/api-failure';
 import { NavyLine } from '../../../shared/components';
@@ -18,7 +23,9 @@ function problemText(error: Error): string {
 
 function LiveLine({ trip, code }: { trip: Booking; code: string }): ReactNode {
   const format = useFormat();
-  const { flight, error, unavailable } = useFlight(trip);
+  const { flight, error, unavailable } = useFlight(trip, {
+    polling: isRunning(trip.status) && awaitsPassenger(trip.status),
+  });
   if (!flight)
     return (
       <NavyLine

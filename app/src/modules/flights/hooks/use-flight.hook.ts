@@ -21,8 +21,11 @@ export interface LiveFlight {
   refresh(): void;
 }
 
-/** Refreshes on a timer, on coming to the front, on a flight alert and when the trip changes. */
-export function useFlight(trip: Booking): LiveFlight {
+/** Refetches on foregrounding, on a flight alert and on a trip change. With `polling`, also every `REFRESH_MIN` minutes. */
+export function useFlight(
+  trip: Booking,
+  { polling }: { polling: boolean },
+): LiveFlight {
   const { api, dispatch, devices } = useShift();
   const flight = useSelector(selectFlight(trip));
   const lastAlertId = useSelector(selectLastFlightAlertId);
@@ -34,7 +37,8 @@ export function useFlight(trip: Booking): LiveFlight {
       return null;
     },
     // Tracking keeps an iPhone's timers running behind other apps, and look-ups are billed.
-    refetchInterval: () => devices.presence.isInFront() && REFRESH_MIN * 60_000,
+    refetchInterval: () =>
+      polling && devices.presence.isInFront() && REFRESH_MIN * 60_000,
     gcTime: 0,
   });
   return {

@@ -80,7 +80,9 @@ function FlightDetails({
 
 function FlightStatus({ trip }: { trip: Booking }): ReactNode {
   const format = useFormat();
-  const { flight, error, unavailable, refreshing, refresh } = useFlight(trip);
+  const { flight, error, unavailable, refreshing, refresh } = useFlight(trip, {
+    polling: true,
+  });
   if (!flight) {
     return error && !refreshing ? (
       <EmptyState
