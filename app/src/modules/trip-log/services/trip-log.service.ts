@@ -14,8 +14,11 @@ import type { Shift } from '../../../core/shift';
 import { selectOffline } from '../../../core/health.slice';
 import { carryOn, takeTurns } from '../../../core/turns';
 import { TripKeeper } from '../../trips/services/trip-keeper.service';
-import { tripStarted } from '../../trips/store/starts.slice';
-import { selectTrip } from '../../trips/store/trips.selector';
+import { startOrderChanged } from '../../trips/store/starts.slice';
+import {
+  selectRunningTrips,
+  selectTrip,
+} from '../../trips/store/trips.selector';
 import { subjectOf } from '../../trips/trip-text';
 import { keptAsEvidence } from '../store/evidence.slice';
 import { placeOf, pointOf, type Place } from './place';
@@ -65,10 +68,7 @@ export class TripLogService {
         recordedAt,
         signature: null,
       });
-      if (stage === 'en_route') {
-        this.shift.dispatch(tripStarted(tripId));
-        void this.shift.flushCache();
-      }
+      if (stage === 'en_route') this.recordStartOrder(tripId);
 
       let undoable = true;
       const undoWait = this.beginUndoWait().then(() => (undoable = false));
@@ -120,6 +120,15 @@ export class TripLogService {
   }
 
   /** A trip whose refused signature was discarded is open again, and takes a new one. */
+  private recordStartOrder(startedTripId: string): void {
+    const earlierTripIds = this.shift
+      .select(selectRunningTrips)
+      .map(trip => trip.id)
+      .filter(id => id !== startedTripId);
+    this.shift.dispatch(startOrderChanged([startedTripId, ...earlierTripIds]));
+    void this.shift.flushCache();
+  }
+
   private wasJustCompleted({ id, assignment }: Booking): boolean {
     return (
       this.lastCompleted?.id === id &&

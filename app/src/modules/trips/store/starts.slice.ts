@@ -1,15 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-const REMEMBERED_STARTS = 50;
-
-/** Trip ids, the last one started first. The entries' own times can lie when a clock jumps. */
+/**
+ * The ids of the trips that were running at the last `en_route` tap, most recently
+ * started first. `recordedAt` cannot give this order after the phone's clock changes.
+ */
 export const startsSlice = createSlice({
   name: 'starts',
   initialState: [] as string[],
   reducers: {
-    tripStarted: (ids, { payload }: PayloadAction<string>) =>
-      [payload, ...ids].slice(0, REMEMBERED_STARTS),
+    startOrderChanged: (_, { payload }: PayloadAction<string[]>) => payload,
   },
 });
 
-export const { tripStarted } = startsSlice.actions;
+export const { startOrderChanged } = startsSlice.actions;

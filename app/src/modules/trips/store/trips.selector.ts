@@ -49,17 +49,22 @@ export const selectPast = createSelector([selectTripViews], trips =>
   inTab(trips, 'past').reverse(),
 );
 
-const startedAtMs = (trip: TripView): number =>
+const getStartTimeMs = (trip: TripView): number =>
   Date.parse(entryFor(trip, 'en_route')?.recordedAt ?? trip.updatedAt);
 
-/** The running trip that started last. */
-export const selectCurrentTrip = createSelector(
+/** Most recently started first. */
+export const selectRunningTrips = createSelector(
   [selectUpcoming, startsSlice.selectSlice],
-  (trips, starts) => {
+  (trips, startOrder) => {
     const running = trips.filter(trip => isRunning(trip.status));
-    const allStartedHere = running.every(trip => starts.includes(trip.id));
-    const age = (trip: TripView): number =>
-      allStartedHere ? starts.indexOf(trip.id) : -startedAtMs(trip);
-    return running.sort((one, other) => age(one) - age(other)).at(0);
+    const isOrderKnown = running.every(trip => startOrder.includes(trip.id));
+    const getSortKey = (trip: TripView): number =>
+      isOrderKnown ? startOrder.indexOf(trip.id) : -getStartTimeMs(trip);
+    return running.sort((left, right) => getSortKey(left) - getSortKey(right));
   },
+);
+
+/** The running trip that started last. */
+export const selectCurrentTrip = createSelector([selectRunningTrips], trips =>
+  trips.at(0),
 );
