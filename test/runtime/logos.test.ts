@@ -65,7 +65,7 @@ test('logos are fetched with no token, open with no signal, and go at sign-out',
 test('only the soonest logos are kept, and later ones move up', async () => {
   const names = [...'abcdefghijklmnop'].slice(0, MAX_KEPT_LOGOS + 1);
   const [first] = await Promise.all(
-    names.map((name, index) => book(name, 60 + index)),
+    names.map((name, index) => book(name, 60 + 10 * index)),
   );
   await phone.signIn(driver);
   await untilKept(names.slice(0, -1));

@@ -6,7 +6,7 @@ import { LogoPlate, type PlateProps } from './logo-plate.component';
 
 // A PNG may be white on transparent, which only a dark outline shows on a white plate.
 const OUTLINE = [-1, 1].flatMap(left =>
-  [-1, 1].map(top => ({ left, top, opacity: 0.4 })),
+  [-1, 1].map(top => ({ left, top, opacity: 0.8 })),
 );
 
 export function RasterLogo({
