@@ -1,5 +1,4 @@
 import { createRoot } from 'react-dom/client';
-import { TextInput } from 'react-native';
 import { App } from '../../app/App';
 import { version } from '../../app/package.json';
 import { createRuntime } from '../../app/src/runtime';
