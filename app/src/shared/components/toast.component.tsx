@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { startTransition, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -24,10 +24,9 @@ interface ToastContent {
 
 export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(content.text);
-  Toast.show({
-    props: content,
-    visibilityTime: content.forMs ?? (content.failed ? 6000 : 3000),
-  });
+  const visibilityTime = content.forMs ?? (content.failed ? 6000 : 3000);
+  // A transition, so that the change which the toast confirms is painted first.
+  startTransition(() => Toast.show({ props: content, visibilityTime }));
 }
 
 export const showFailure = (error: unknown): void =>

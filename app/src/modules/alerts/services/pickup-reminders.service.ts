@@ -6,7 +6,10 @@ import { createFormat } from '../../../shared/format/format';
 import { dotted } from '../../../shared/format/words';
 import { selectUser } from '../../account/store/account.slice';
 import type { TripView } from '../../trips/store/trip-view';
-import { selectUpcoming } from '../../trips/store/trips.selector';
+import {
+  selectUpcoming,
+  STABLE_ARRAY_OPTIONS,
+} from '../../trips/store/trips.selector';
 import { tripTime } from '../../trips/trip-text';
 import { NotificationPermission } from './notification-permission.service';
 
@@ -20,7 +23,11 @@ const selectRemindedTrips = createSelector(
     user.notifyPickupReminders
       ? trips.filter(trip => trip.status === 'accepted')
       : [],
+  STABLE_ARRAY_OPTIONS,
 );
+
+const getReminderTimeMs = (trip: TripView): number =>
+  Date.parse(trip.pickupAt) - LEAD_MS;
 
 interface Reminder {
   notification: SystemNotification;
@@ -30,53 +37,52 @@ interface Reminder {
 /** Schedules a reminder on the phone for each trip not yet started, and moves or drops it with the trip. */
 export class PickupReminders {
   /** Each reminder as the system was last given it. Null until the system has been asked. */
-  private placed: Map<string, string> | null = null;
+  private scheduled: Map<string, string> | null = null;
 
   constructor(private readonly shift: Shift) {}
 
   start(): void {
-    const errand = this.shift.errand(() => this.update());
+    const errand = this.shift.errand(() => this.updateSchedule());
     this.shift.watch(selectRemindedTrips, () => void errand.run());
     // iOS discards what was scheduled before permission was given.
     this.shift.service(NotificationPermission).access.subscribe(() => {
-      this.placed = null;
+      this.scheduled = null;
       void errand.run();
     });
     void errand.run();
   }
 
-  private async update(): Promise<void> {
+  private async updateSchedule(): Promise<void> {
     const { notifications, clock } = this.shift.devices;
-    const placed = (this.placed ??= new Map(
+    const scheduled = (this.scheduled ??= new Map(
       (await notifications.scheduledIds()).map(id => [id, '']),
     ));
-    const reminders = this.shift
-      .select(selectRemindedTrips)
-      .map(trip => this.reminderFor(trip));
-    const alreadyDue = reminders.filter(
-      ({ atMs }) => atMs <= clock.now(),
+    const trips = this.shift.select(selectRemindedTrips);
+    const overdueCount = trips.filter(
+      trip => getReminderTimeMs(trip) <= clock.now(),
     ).length;
-    const wanted = new Map(
-      reminders
-        .slice(0, alreadyDue + MAX_SCHEDULED)
+    const expected = new Map(
+      trips
+        .slice(0, overdueCount + MAX_SCHEDULED)
+        .map(trip => this.createReminder(trip))
         .map(reminder => [reminder.notification.id, reminder]),
     );
 
-    for (const [id, was] of placed) {
-      if (was === JSON.stringify(wanted.get(id))) continue;
+    for (const [id, serialized] of scheduled) {
+      if (serialized === JSON.stringify(expected.get(id))) continue;
       await notifications.remove(id);
-      placed.delete(id);
+      scheduled.delete(id);
     }
-    for (const [id, reminder] of wanted) {
-      if (placed.has(id)) continue;
+    for (const [id, reminder] of expected) {
+      if (scheduled.has(id)) continue;
       if (reminder.atMs > clock.now())
         await notifications.schedule(reminder.notification, reminder.atMs);
-      placed.set(id, JSON.stringify(reminder));
+      scheduled.set(id, JSON.stringify(reminder));
     }
   }
 
-  private reminderFor(trip: TripView): Reminder {
-    const atMs = Date.parse(trip.pickupAt) - LEAD_MS;
+  private createReminder(trip: TripView): Reminder {
+    const atMs = getReminderTimeMs(trip);
     const format = createFormat(this.shift.devices.locale, atMs);
     return {
       atMs,

@@ -119,7 +119,6 @@ export class TripLogService {
     void this.placeAndRelease(report, pointOf);
   }
 
-  /** A trip whose refused signature was discarded is open again, and takes a new one. */
   private recordStartOrder(startedTripId: string): void {
     const earlierTripIds = this.shift
       .select(selectRunningTrips)
@@ -129,6 +128,7 @@ export class TripLogService {
     void this.shift.flushCache();
   }
 
+  /** A trip whose refused signature was discarded is open again, and takes a new one. */
   private wasJustCompleted({ id, assignment }: Booking): boolean {
     return (
       this.lastCompleted?.id === id &&

@@ -5,6 +5,7 @@ import {
   type TripTab,
 } from '@landau/contract';
 import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { selectQueue } from '../../../core/queue/queue.slice';
 import { startsSlice } from './starts.slice';
 import { layQueueOver, type EntryView, type TripView } from './trip-view';
@@ -37,16 +38,27 @@ export const selectTrip =
 const inTab = (trips: TripView[], tab: TripTab): TripView[] =>
   trips.filter(trip => TAB_STATUSES[tab].includes(trip.status));
 
-export const selectOffers = createSelector([selectTripViews], trips =>
-  inTab(trips, 'offered'),
+/** Returns the previous array when no trip in it changed, so that its subscribers are not notified. */
+export const STABLE_ARRAY_OPTIONS = {
+  memoizeOptions: { resultEqualityCheck: shallowEqual },
+};
+
+export const selectOffers = createSelector(
+  [selectTripViews],
+  trips => inTab(trips, 'offered'),
+  STABLE_ARRAY_OPTIONS,
 );
 
-export const selectUpcoming = createSelector([selectTripViews], trips =>
-  inTab(trips, 'upcoming'),
+export const selectUpcoming = createSelector(
+  [selectTripViews],
+  trips => inTab(trips, 'upcoming'),
+  STABLE_ARRAY_OPTIONS,
 );
 
-export const selectPast = createSelector([selectTripViews], trips =>
-  inTab(trips, 'past').reverse(),
+export const selectPast = createSelector(
+  [selectTripViews],
+  trips => inTab(trips, 'past').reverse(),
+  STABLE_ARRAY_OPTIONS,
 );
 
 const getStartTimeMs = (trip: TripView): number =>
@@ -68,3 +80,5 @@ export const selectRunningTrips = createSelector(
 export const selectCurrentTrip = createSelector([selectRunningTrips], trips =>
   trips.at(0),
 );
+
+export type TripsState = Parameters<typeof selectCurrentTrip>[0];

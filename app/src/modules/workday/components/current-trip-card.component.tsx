@@ -10,6 +10,7 @@ import {
   Text,
   Touchable,
 } from '../../../shared/components';
+import type { Format } from '../../../shared/format/format';
 import { dotted } from '../../../shared/format/words';
 import { useStack } from '../../../shared/hooks';
 import { RADIUS, SIZE, themedStyles } from '../../../shared/theme';
@@ -17,12 +18,19 @@ import { FlightLine } from '../../flights/components/flight-line.component';
 import { StageButton } from '../../trip-log/components/stage-button.component';
 import { StageProgress } from '../../trip-log/components/stage-progress.component';
 import { WaitClock } from '../../trip-log/components/wait-clock.component';
+import { useTrip } from '../../trips/hooks/use-trip.hook';
 import { onNavy, STATUS_CHIPS, tripTime } from '../../trips/trip-text';
-import type { TripItemProps } from './trip-row.component';
 
-export function CurrentTripCard({ trip, format }: TripItemProps): ReactNode {
+interface Props {
+  tripId: string;
+  format: Format;
+}
+
+export function CurrentTripCard({ tripId, format }: Props): ReactNode {
   const styles = useStyles();
   const { navigate } = useStack();
+  const trip = useTrip(tripId);
+  if (!trip) return null;
   const day = format.day(tripTime(trip));
   return (
     <Card navy>

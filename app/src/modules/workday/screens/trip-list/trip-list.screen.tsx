@@ -27,7 +27,7 @@ export function OfferedScreen(): ReactNode {
 
 export function UpcomingScreen(): ReactNode {
   const format = useFormat();
-  const { featured, days } = useUpcoming(format);
+  const { featuredTripId, days } = useUpcoming(format);
   return (
     <TripListFrame
       title="Upcoming"
@@ -35,7 +35,7 @@ export function UpcomingScreen(): ReactNode {
       format={format}
       Item={TripRow}
       empty={
-        featured
+        featuredTripId
           ? null
           : {
               icon: 'car-sport-outline',
@@ -43,9 +43,9 @@ export function UpcomingScreen(): ReactNode {
             }
       }
       above={
-        featured && (
+        featuredTripId && (
           <>
-            <CurrentTripCard trip={featured} format={format} />
+            <CurrentTripCard tripId={featuredTripId} format={format} />
             <LocationNotices />
           </>
         )

@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import {
   groupByDay,
   type DayGroup,
@@ -12,34 +12,45 @@ import type { TripView } from '../../../trips/store/trip-view';
 import {
   selectCurrentTrip,
   selectPast,
+  selectTrip,
   selectUpcoming,
+  type TripsState,
 } from '../../../trips/store/trips.selector';
 import { tripTime } from '../../../trips/trip-text';
 
 // A trip further off gets no start button on the list, where a stray tap could reach it.
 const FEATURED_WITHIN_MS = 12 * 3_600_000;
 
+function useFeaturedTripId(nowMs: number): string | undefined {
+  const isNear = (trip: TripView): boolean =>
+    Math.abs(Date.parse(trip.pickupAt) - nowMs) < FEATURED_WITHIN_MS;
+  return useSelector(
+    (state: TripsState) =>
+      (selectCurrentTrip(state) ?? selectUpcoming(state).find(isNear))?.id,
+  );
+}
+
+/** Returns only the featured trip's id, so that logging its stages does not re-render the list. */
 export function useUpcoming(format: Format): {
-  featured?: TripView;
+  featuredTripId?: string;
   days: DayGroup<TripView>[];
 } {
-  const trips = useSelector(selectUpcoming);
-  const featured =
-    useSelector(selectCurrentTrip) ??
-    trips.find(
-      trip =>
-        Math.abs(Date.parse(trip.pickupAt) - format.nowMs) < FEATURED_WITHIN_MS,
-    );
-  const days = groupByDay(
-    trips.filter(trip => trip.id !== featured?.id),
-    trip => {
-      const day = format.day(tripTime(trip));
-      return day === 'Today' && featured && trip.pickupAt > featured.pickupAt
-        ? 'Later today'
-        : day;
-    },
+  const featuredTripId = useFeaturedTripId(format.nowMs);
+  const featuredPickupAt = useSelector((state: TripsState) =>
+    featuredTripId ? selectTrip(featuredTripId)(state)?.pickupAt : undefined,
   );
-  return { featured, days };
+  const listedTrips = useSelector(
+    (state: TripsState) =>
+      selectUpcoming(state).filter(trip => trip.id !== featuredTripId),
+    shallowEqual,
+  );
+  const days = groupByDay(listedTrips, trip => {
+    const day = format.day(tripTime(trip));
+    const isAfterFeatured =
+      featuredPickupAt && trip.pickupAt > featuredPickupAt;
+    return day === 'Today' && isAfterFeatured ? 'Later today' : day;
+  });
+  return { featuredTripId, days };
 }
 
 export function usePast(format: Format) {
