@@ -15,6 +15,8 @@ export class StandInGps implements LocationSource {
     speedMps: 0,
     heading: null,
   };
+  /** How long `requestFix` takes. */
+  fixLatencyMs = 0;
 
   constructor(
     private readonly conditions: Observable<Conditions>,
@@ -30,7 +32,12 @@ export class StandInGps implements LocationSource {
   }
 
   async requestFix(): Promise<Fix | null> {
-    return this.read();
+    const fix = this.read();
+    if (this.fixLatencyMs > 0)
+      await new Promise<void>(resolve =>
+        this.clock.after(this.fixLatencyMs, resolve),
+      );
+    return fix;
   }
 
   /** Delivers one fix of where the car is, if the app is tracking and one can be had. */

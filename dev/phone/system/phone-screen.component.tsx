@@ -1,3 +1,4 @@
+import { clockText } from '@landau/contract';
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 import { useEffect, useState, type ReactNode } from 'react';
 import { navigationRef } from '../../../app/src/navigation/stack';
@@ -26,15 +27,17 @@ function useSideways(runtime: Runtime): boolean {
   return sideways;
 }
 
-function useClockText(hour12: boolean): string {
+function useClockText(uses24Hours: boolean): string {
   const [now, setNow] = useState(() => new Date());
   useEffect(() => {
     const timer = setInterval(() => setNow(new Date()), 10_000);
     return () => clearInterval(timer);
   }, []);
-  return now
-    .toLocaleTimeString('en-US', { hour: 'numeric', minute: '2-digit', hour12 })
-    .replace(/\s.M$/, '');
+  return clockText(
+    now.getTime(),
+    -now.getTimezoneOffset(),
+    uses24Hours,
+  ).replace(/ [AP]M$/, '');
 }
 
 interface Props {
@@ -48,7 +51,7 @@ export function PhoneScreen({ phone, runtime, children }: Props): ReactNode {
   const { inFront, airplane, uses24Hours } = useObservable(phone.conditions);
   const tracking = useObservable(phone.gps.tracking);
   const sideways = useSideways(runtime);
-  const time = useClockText(!uses24Hours);
+  const time = useClockText(uses24Hours);
   return (
     <div className="phone" data-sideways={sideways || undefined}>
       <main className="app" inert={!inFront}>
