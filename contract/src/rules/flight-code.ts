@@ -8,7 +8,8 @@ const CARRIER = '[A-Z]{3}|[A-Z][A-Z\\d]|\\d[A-Z]';
 const CARRIER_ALONE = new RegExp(`^(${CARRIER})$`);
 const NUMBER = new RegExp(`^(${CARRIER})?[\\s#./–-]*0*([1-9]\\d{0,3}[A-Z]?)$`);
 
-const normalizeInput = (typed: string): string => typed.trim().toUpperCase();
+const normalizeInput = (typed: string): string =>
+  typed.normalize('NFKC').trim().toUpperCase();
 
 /** Reads a flight as people type it, or names the part that cannot be read. */
 export function readFlightCode(
@@ -18,7 +19,8 @@ export function readFlightCode(
   const [, prefix, number] = NUMBER.exec(normalizeInput(typedNumber)) ?? [];
   if (!number) return { unreadable: 'number' };
   // "BA 117" names a flight by itself, whatever stands in the carrier's field.
-  const carrier = prefix ?? normalizeInput(typedCarrier ?? '');
+  const carrier =
+    prefix ?? normalizeInput(typedCarrier ?? '').replace(/[\s.]/g, '');
   return CARRIER_ALONE.test(carrier)
     ? { carrier, number }
     : { unreadable: 'carrier' };
