@@ -143,6 +143,37 @@ test.each([true, false])(
   },
 );
 
+test.each([
+  ['Navigate', [/Osei/, 'Navigate'], /^Start in /],
+  ['Message', [/Osei/, 'Message'], 'Send text'],
+  ['Greet Sign', [/Osei/, 'Greet Sign'], 'Close'],
+  ['Edit profile', ['Profile', /^Edit/], 'Save'],
+  ['Change password', ['Profile', 'Change password'], 'Save password'],
+])('%s renders its main action', async (_, buttonPath, expectedAction) => {
+  await signIn(driverWith('accepted').driver);
+  for (const buttonName of buttonPath) await press(buttonName);
+  expect(
+    screen.getByRole('button', { name: expectedAction }),
+  ).toBeOnTheScreen();
+});
+
+test('Charge Confirm opens in a sheet', async () => {
+  // The bottom sheet warns that the test renderer has no native scroll view.
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  await signIn(driverWith('accepted', { canViewCharges: true }).driver);
+  await press(/Osei/);
+  await press('Charge card on file');
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeOnTheScreen();
+  warn.mockRestore();
+});
+
+test('an offer within one city shows its drop-off address', async () => {
+  const { driver, trip } = driverWith('offered');
+  server.change(trip, { pickupCity: 'Chicago', dropoffCity: 'Chicago' });
+  await signIn(driver);
+  expect(screen.getByText(trip.dropoffAddress)).toBeVisible();
+});
+
 test('a crash in one screen shows a way back and keeps the queue', async () => {
   const reported = jest
     .spyOn(console, 'error')

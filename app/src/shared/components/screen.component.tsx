@@ -43,6 +43,7 @@ export function ScreenFrame({
           type="lead"
           centered
           numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
           style={styles.title}
         >
           {title}

@@ -27,6 +27,8 @@ export const OfferCard = memo(function OfferCard({
   format,
 }: TripItemProps): ReactNode {
   const { navigate } = useStack();
+  const endsInAnotherCity =
+    trip.dropoffCity !== null && trip.dropoffCity !== trip.pickupCity;
   return (
     <Card>
       <Touchable onPress={() => navigate('TripDetail', { tripId: trip.id })}>
@@ -53,7 +55,7 @@ export const OfferCard = memo(function OfferCard({
             </TimelineStep>
             <TimelineStep icon="location" color="primary" isLast>
               <Text type="strong">
-                {trip.dropoffCity ?? trip.dropoffAddress}
+                {endsInAnotherCity ? trip.dropoffCity : trip.dropoffAddress}
               </Text>
               <Text type="secondary" color="muted">
                 {dotted(driveText(trip, format), stopsText(trip))}

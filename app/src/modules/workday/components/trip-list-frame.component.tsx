@@ -77,7 +77,12 @@ export function TripListFrame({
   return (
     <Column fill style={{ paddingTop: top }}>
       <Row style={page.titleBar}>
-        <Text role="heading" type="title" style={styles.title}>
+        <Text
+          role="heading"
+          type="title"
+          maxFontSizeMultiplier={1.15}
+          style={styles.title}
+        >
           {title}
         </Text>
         <AlertsButton />

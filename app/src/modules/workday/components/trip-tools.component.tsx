@@ -54,6 +54,7 @@ const useStyles = themedStyles(colors => ({
   tool: {
     flexGrow: 1,
     flexBasis: '20%',
+    alignSelf: 'stretch',
     alignItems: 'center',
     gap: SPACE.xs,
     paddingVertical: 10,
