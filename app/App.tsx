@@ -5,7 +5,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import { RootNavigator } from './src/navigation/root.navigator';
+import { PhaseNavigator } from './src/navigation/phase.navigator';
 import type { Runtime } from './src/runtime';
 import { CrashBoundary } from './src/shared/components';
 import { DAY, NIGHT, NightContext } from './src/shared/theme';
@@ -19,7 +19,7 @@ export function App({ runtime }: { runtime: Runtime }): ReactNode {
         <NightContext value={isNight}>
           <StatusBar barStyle={isNight ? 'light-content' : 'dark-content'} />
           <CrashBoundary>
-            <RootNavigator runtime={runtime} />
+            <PhaseNavigator runtime={runtime} />
           </CrashBoundary>
         </NightContext>
       </SafeAreaProvider>

@@ -13,7 +13,7 @@ import { FirstTripExplainer } from '../modules/tracking/components/location-expl
 import { ToastHost } from '../shared/components';
 import { useObservable, useShift } from '../shared/hooks';
 import { ShiftStack } from './shift-stack.navigator';
-import { navigationRef, useNavigationTheme } from './stack';
+import { signedInNavigationRef, useNavigationTheme } from './stack';
 
 export function ShiftNavigator({
   tapped,
@@ -27,7 +27,7 @@ export function ShiftNavigator({
     screen !== null && !PASSENGER_SCREENS.includes(screen);
 
   function noteScreen(): void {
-    const route = navigationRef.getCurrentRoute();
+    const route = signedInNavigationRef.getCurrentRoute();
     if (!route) return;
     setScreen(route.name);
     readAlertsLeadingTo(
@@ -39,7 +39,9 @@ export function ShiftNavigator({
 
   const open = useCallback(
     (target: NotificationTarget) => {
-      navigationRef.navigate(screenFor(target), { tripId: target.tripId });
+      signedInNavigationRef.navigate(screenFor(target), {
+        tripId: target.tripId,
+      });
       readAlertsLeadingTo(shift, screenFor(target), target.tripId);
     },
     [shift],
@@ -53,7 +55,7 @@ export function ShiftNavigator({
 
   return (
     <NavigationContainer
-      ref={navigationRef}
+      ref={signedInNavigationRef}
       theme={useNavigationTheme()}
       documentTitle={{ enabled: false }}
       onReady={noteScreen}
@@ -67,7 +69,7 @@ export function ShiftNavigator({
       {driverHoldsPhone && (
         <AlertBanner
           onOpen={open}
-          onOpenAll={() => navigationRef.navigate('Alerts')}
+          onOpenAll={() => signedInNavigationRef.navigate('Alerts')}
         />
       )}
     </NavigationContainer>

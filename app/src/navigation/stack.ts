@@ -15,7 +15,8 @@ import { useColors, useIsNight } from '../shared/theme';
 export const Stack = createNativeStackNavigator<StackParams>();
 
 /** The signed-in navigator, for what happens outside its screens. */
-export const navigationRef = createNavigationContainerRef<StackParams>();
+export const signedInNavigationRef =
+  createNavigationContainerRef<StackParams>();
 
 export const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,

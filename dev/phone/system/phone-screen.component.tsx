@@ -1,7 +1,7 @@
 import { clockText } from '@landau/contract';
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 import { useEffect, useState, type ReactNode } from 'react';
-import { navigationRef } from '../../../app/src/navigation/stack';
+import { signedInNavigationRef } from '../../../app/src/navigation/stack';
 import type { Runtime } from '../../../app/src/runtime';
 import { useObservable } from '../../../app/src/shared/hooks/use-observable.hook';
 import type { StandInPhone } from '../stand-in-phone';
@@ -15,7 +15,7 @@ function useSideways(runtime: Runtime): boolean {
   const [orientation, setOrientation] = useState<unknown>();
   useEffect(
     () =>
-      navigationRef.addListener('options', ({ data: { options } }) =>
+      signedInNavigationRef.addListener('options', ({ data: { options } }) =>
         setOrientation('orientation' in options && options.orientation),
       ),
     [signedIn],

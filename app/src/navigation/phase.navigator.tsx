@@ -8,7 +8,7 @@ import { EntranceNavigator } from './entrance.navigator';
 import { ShiftProviders } from './shift-providers.component';
 import { ShiftNavigator } from './shift.navigator';
 
-export function RootNavigator({ runtime }: { runtime: Runtime }): ReactNode {
+export function PhaseNavigator({ runtime }: { runtime: Runtime }): ReactNode {
   const styles = useStyles();
   const phase = useObservable(runtime.phase);
   switch (phase.name) {
