@@ -33,6 +33,7 @@ const ROLE_NAMES: Record<Role, string> = {
 
 // In points at the usual text size. Below it, a surname would break mid-word.
 const ROOMY_WIDTH = 360;
+const MIN_NAME_WIDTH = 100;
 
 export function IdentityCard(): ReactNode {
   const styles = useStyles();
@@ -48,7 +49,7 @@ export function IdentityCard(): ReactNode {
   return (
     <>
       <Card>
-        <Row gap="md">
+        <Row gap="md" wrap>
           <Touchable
             aria-label="Change photo"
             aria-busy={busy}
@@ -64,7 +65,10 @@ export function IdentityCard(): ReactNode {
               )}
             </View>
           </Touchable>
-          <Column fill>
+          <Column
+            fill
+            style={{ minWidth: MIN_NAME_WIDTH * Math.min(fontScale, 2) }}
+          >
             <Text role="heading" type={roomy ? 'heading' : 'strong'}>
               {fullName}
             </Text>
