@@ -37,12 +37,10 @@ test('a receipt reaches the platform once, and reading an alert counts as one', 
   ]);
   await confirm({ readIds: [ids[1]] });
   expect(await events()).toMatchObject(
-    ids
-      .slice(0, 2)
-      .map(alertId => ({
-        type: 'alert_shown',
-        data: { alertId, alertType: 'trip_offered' },
-      })),
+    ids.slice(0, 2).map(alertId => ({
+      type: 'alert_shown',
+      data: { alertId, alertType: 'trip_offered' },
+    })),
   );
   const { alerts } = await driver.call(routes.sync, { query: {} });
   expect(alerts.map(alert => alert.read)).toEqual([false, true, false]);
