@@ -37,7 +37,7 @@ export class StandInGps implements LocationSource {
       await new Promise<void>(resolve =>
         this.clock.after(this.fixLatencyMs, resolve),
       );
-    return fix;
+    return fix ?? this.read();
   }
 
   /** Delivers one fix of where the car is, if the app is tracking and one can be had. */
