@@ -6,8 +6,6 @@ import { RouteMap } from './devices/route-map.component';
 import { SignaturePad } from './devices/signature-pad.component';
 import { StandInPhone } from './stand-in-phone';
 
-const GPS_FIX_LATENCY_MS = 300;
-
 const keyFor = (name: string): string => `stand-in/${name}`;
 
 const recall = <Value>(name: string): Value | undefined =>
@@ -31,7 +29,6 @@ export function browserPhone(): StandInPhone {
     SignaturePad,
     RouteMap,
   });
-  phone.gps.fixLatencyMs = GPS_FIX_LATENCY_MS;
   phone.tray.shown.set(recall('tray') ?? []);
   phone.gps.car = recall('car') ?? phone.gps.car;
   remember('conditions', phone.conditions);

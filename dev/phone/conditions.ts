@@ -13,6 +13,8 @@ export interface Conditions extends LocationAccess, Habits {
   inFront: boolean;
   driving: boolean;
   gps: 'good' | 'poor' | 'none';
+  /** How long a requested fix takes. */
+  gpsLatencyMs: number;
   notifications: NotificationAccess;
   canText: boolean;
   photosAllowed: boolean;
@@ -25,6 +27,7 @@ export const USUAL_CONDITIONS: Conditions = {
   inFront: true,
   driving: false,
   gps: 'good',
+  gpsLatencyMs: 0,
   grant: 'always',
   servicesOn: true,
   precise: true,

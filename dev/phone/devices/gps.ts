@@ -15,8 +15,6 @@ export class StandInGps implements LocationSource {
     speedMps: 0,
     heading: null,
   };
-  /** How long `requestFix` takes. */
-  fixLatencyMs = 0;
 
   constructor(
     private readonly conditions: Observable<Conditions>,
@@ -32,12 +30,12 @@ export class StandInGps implements LocationSource {
   }
 
   async requestFix(): Promise<Fix | null> {
-    const fix = this.read();
-    if (this.fixLatencyMs > 0)
+    const { gpsLatencyMs } = this.conditions.get();
+    if (gpsLatencyMs > 0)
       await new Promise<void>(resolve =>
-        this.clock.after(this.fixLatencyMs, resolve),
+        this.clock.after(gpsLatencyMs, resolve),
       );
-    return fix ?? this.read();
+    return this.read();
   }
 
   /** Delivers one fix of where the car is, if the app is tracking and one can be had. */
