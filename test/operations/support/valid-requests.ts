@@ -3,14 +3,17 @@ import { randomUUID } from 'node:crypto';
 import { drawSignature } from '../../../dev/sample/signature';
 import type { Backend } from '../../../dev/services/backend';
 import { booking, createFleet } from '../../support/fleet';
+import { createArrivalBooking } from '../../support/flight-bookings';
 
 /** Creates a driver and, for every route, a valid request for that driver's resources with every field set. */
 export async function createRequestFixtures(backend: Backend) {
   const now = new Date().toISOString();
+  const { pickupAt, flightDate } = createArrivalBooking('1172');
   const flight = {
     flightCarrier: 'WN',
     flightNumber: '1172',
-    flightDate: now.slice(0, 10),
+    flightDate,
+    pickupAt,
   };
   const coordinates = { lat: 41.88, lng: -87.63 };
   const imageBase64 = await drawSignature();
