@@ -37,6 +37,7 @@ async function sendRequest(
 
 test('a request is logged with the id in its X-Request-Id header', async () => {
   const { requestId, logEntry } = await sendRequest('listTrips');
+  expect(requestId).toHaveLength(36);
   expect(logEntry).toMatchObject({
     requestId,
     method: 'GET',

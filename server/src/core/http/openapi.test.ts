@@ -32,6 +32,20 @@ function listValidationIssues(value, jsonSchema) {
   return schema.safeParse(value).error?.issues ?? [];
 }
 
+test('the document declares OpenAPI 3.1 and the API version', () => {
+  expect(document).toMatchObject({
+    openapi: '3.1.0',
+    info: { title: 'Landau', version: expect.any(String) },
+  });
+});
+
+test('the document defines both security schemes', () => {
+  expect(Object.keys(document.components.securitySchemes)).toEqual([
+    'driver',
+    'platform',
+  ]);
+});
+
 test('the document has one operation for each route', () => {
   const operationIds = Object.values(document.paths)
     .flatMap(path => Object.values(path!))
