@@ -24,13 +24,19 @@ const phone = platform => ({
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   resolver: 'react-native-worklets/jest/resolver.js',
+  // The entry that Metro uses. In the CommonJS build, worklets capture whole modules.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   testMatch: ['<rootDir>/app/**/*.test.{js,ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/library-mocks.js'],
   transform: {
     '^.+\\.(js|ts|tsx)$': [
       'babel-jest',
-      { configFile: require.resolve('./app/babel.config.js') },
+      {
+        configFile: require.resolve('./app/babel.config.js'),
+        // Metro compiles `import()` itself, so the app's preset leaves it alone.
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
     ],
   },
   transformIgnorePatterns: [

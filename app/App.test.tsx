@@ -7,6 +7,7 @@ import {
 } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
 import { Pressable, RefreshControl } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { MemoryServer } from '../test/memory-server/memory-server';
 import { TestPhone } from '../test/support/test-phone';
 import { App } from './App';
@@ -164,6 +165,16 @@ test('Charge Confirm opens in a sheet', async () => {
   await press(/Osei/);
   await press('Charge card on file');
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeOnTheScreen();
+  warn.mockRestore();
+});
+
+test('a sheet that is closed before its first layout is removed', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  await signIn(driverWith('offered').driver);
+  await press('Decline');
+  await press('Keep offer');
+  await act(() => jest.advanceTimersByTimeAsync(200));
+  expect(screen.UNSAFE_queryByType(GestureHandlerRootView)).toBeNull();
   warn.mockRestore();
 });
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StatusBar, useColorScheme, View } from 'react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -14,7 +13,7 @@ export function App({ runtime }: { runtime: Runtime }): ReactNode {
   const isNight = useColorScheme() === 'dark';
   const { ground } = isNight ? NIGHT : DAY;
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: ground }}>
+    <View style={{ flex: 1, backgroundColor: ground }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <NightContext value={isNight}>
           <StatusBar barStyle={isNight ? 'light-content' : 'dark-content'} />
@@ -23,6 +22,6 @@ export function App({ runtime }: { runtime: Runtime }): ReactNode {
           </CrashBoundary>
         </NightContext>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }

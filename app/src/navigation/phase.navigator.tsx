@@ -3,10 +3,14 @@ import { View } from 'react-native';
 import type { Runtime } from '../runtime';
 import { EmptyState, Mark } from '../shared/components';
 import { useObservable } from '../shared/hooks';
+import { createLazyComponent } from '../shared/lazy-component';
 import { themedStyles } from '../shared/theme';
-import { EntranceNavigator } from './entrance.navigator';
 import { ShiftProviders } from './shift-providers.component';
 import { ShiftNavigator } from './shift.navigator';
+
+const EntranceNavigator = createLazyComponent(
+  async () => (await import('./entrance.navigator')).EntranceNavigator,
+);
 
 export function PhaseNavigator({ runtime }: { runtime: Runtime }): ReactNode {
   const styles = useStyles();

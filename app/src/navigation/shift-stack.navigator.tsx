@@ -1,19 +1,21 @@
 import { memo, type ReactNode } from 'react';
 import type { OnTrip } from '../core/screens';
-import { AlertsScreen } from '../modules/alerts/screens/alerts/alerts.screen';
-import { ReservationDetailScreen } from '../modules/alerts/screens/reservation-detail/reservation-detail.screen';
-import { NavigateScreen } from '../modules/directions/screens/navigate/navigate.screen';
-import { FlightStatusScreen } from '../modules/flights/screens/flight-status/flight-status.screen';
-import { GreetSignScreen } from '../modules/greet-sign/screens/greet-sign/greet-sign.screen';
-import { MessageScreen } from '../modules/messages/screens/message/message.screen';
-import { ChangePasswordScreen } from '../modules/profile/screens/change-password/change-password.screen';
-import { EditProfileScreen } from '../modules/profile/screens/edit-profile/edit-profile.screen';
-import { ProfileScreen } from '../modules/profile/screens/profile/profile.screen';
-import { SignatureScreen } from '../modules/trip-log/screens/signature/signature.screen';
-import { TripLogScreen } from '../modules/trip-log/screens/trip-log/trip-log.screen';
-import { UnsentWorkScreen } from '../modules/trip-log/screens/unsent-work/unsent-work.screen';
-import { TripDetailScreen } from '../modules/workday/screens/trip-detail/trip-detail.screen';
 import { CrashBoundary } from '../shared/components';
+import {
+  AlertsScreen,
+  ChangePasswordScreen,
+  EditProfileScreen,
+  FlightStatusScreen,
+  GreetSignScreen,
+  MessageScreen,
+  NavigateScreen,
+  ProfileScreen,
+  ReservationDetailScreen,
+  SignatureScreen,
+  TripDetailScreen,
+  TripLogScreen,
+  UnsentWorkScreen,
+} from './lazy-screens';
 import { SCREEN_OPTIONS, Stack } from './stack';
 import { TripTabs } from './trip-tabs.navigator';
 

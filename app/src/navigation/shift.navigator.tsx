@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { NavigationContainer } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import type { NotificationTarget } from '../core/devices';
@@ -12,6 +12,7 @@ import { AlertBanner } from '../modules/alerts/components/alert-banner.component
 import { FirstTripExplainer } from '../modules/tracking/components/location-explainer.component';
 import { ToastHost } from '../shared/components';
 import { useObservable, useShift } from '../shared/hooks';
+import { preloadLazyComponents } from '../shared/lazy-component';
 import { ShiftStack } from './shift-stack.navigator';
 import { signedInNavigationRef, useNavigationTheme } from './stack';
 
@@ -53,6 +54,8 @@ export function ShiftNavigator({
     if (tap.userId === shift.userId) open(tap);
   }, [tap, tapped, screen, shift, open]);
 
+  useEffect(preloadLazyComponents, []);
+
   return (
     <NavigationContainer
       ref={signedInNavigationRef}
@@ -61,11 +64,11 @@ export function ShiftNavigator({
       onReady={noteScreen}
       onStateChange={noteScreen}
     >
-      <BottomSheetModalProvider>
+      <PortalProvider>
         <ShiftStack />
         <FirstTripExplainer />
         {driverHoldsPhone && <ToastHost />}
-      </BottomSheetModalProvider>
+      </PortalProvider>
       {driverHoldsPhone && (
         <AlertBanner
           onOpen={open}

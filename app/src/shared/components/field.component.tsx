@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, useState, type ReactNode } from 'react';
 import {
   useController,
@@ -7,7 +6,6 @@ import {
   type Path,
 } from 'react-hook-form';
 import {
-  TextInput,
   View,
   type StyleProp,
   type TextInputProps,
@@ -16,7 +14,7 @@ import {
 import { useColors } from '../theme';
 import { useFieldStyles } from './field.style';
 import { Icon } from './icon.component';
-import { InSheetContext } from './sheet.component';
+import { TextInputContext } from './text-input.context';
 import { Text } from './text.component';
 import { Touchable } from './touchable.component';
 
@@ -61,8 +59,7 @@ export function Field<Typed extends FieldValues, Clean>({
   } = useController({ control, name });
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
-  // Only the sheet's own input lifts a sheet above the keyboard.
-  const Input = useContext(InSheetContext) ? BottomSheetTextInput : TextInput;
+  const { Input } = useContext(TextInputContext);
   const note = error?.message ?? hint;
 
   return (

@@ -1,26 +1,36 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
+  BottomSheetTextInput,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import { NavigationContext } from '@react-navigation/native';
 import {
-  createContext,
   useCallback,
   useContext,
   useEffect,
+  useId,
   useRef,
   type ReactNode,
 } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, themedStyles } from '../theme';
 import { Column } from './layout.component';
+import { TextInputContext } from './text-input.context';
 import { Text } from './text.component';
 
-export const InSheetContext = createContext(false);
+const CLOSE_DURATION_MS = 200;
+const SHEET_INPUT = { Input: BottomSheetTextInput };
 
 interface Props {
   title: string;
@@ -38,8 +48,7 @@ function Handle(): ReactNode {
   return <View style={useStyles().handle} />;
 }
 
-/** Open for as long as it is rendered. */
-export function Sheet({
+export function SheetOverlay({
   title,
   children,
   onClose,
@@ -47,17 +56,11 @@ export function Sheet({
 }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const sheet = useRef<BottomSheetModal>(null);
-  const rendered = useRef(true);
+  const key = useId();
+  const sheet = useRef<BottomSheet>(null);
+  const isDismissed = useRef(false);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    sheet.current?.present();
-    rendered.current = true;
-    return () => {
-      rendered.current = false;
-    };
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -84,46 +87,65 @@ export function Sheet({
     [locked],
   );
 
+  function handleClose(): void {
+    // A sheet that is sliding away must not close the one that followed it.
+    if (isDismissed.current) return;
+    isDismissed.current = true;
+    onClose();
+  }
+
+  function animateAndRemove(removePortal: () => void): void {
+    if (isDismissed.current) return removePortal();
+    isDismissed.current = true;
+    sheet.current?.forceClose({ duration: CLOSE_DURATION_MS });
+    // A timer, because `onClose` never fires for a sheet that has no layout yet.
+    setTimeout(removePortal, CLOSE_DURATION_MS);
+  }
+
   return (
-    <BottomSheetModal
-      ref={sheet}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      stackBehavior="push"
-      topInset={top + SPACE.sm}
-      enablePanDownToClose={!locked}
-      keyboardBlurBehavior="restore"
-      backdropComponent={backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
-      // A sheet that is sliding away must not close the one that followed it.
-      onDismiss={() => rendered.current && onClose()}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <InSheetContext value>
-          <Column
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            gap="md"
-            style={[
-              styles.content,
-              { paddingBottom: Math.max(bottom, SPACE.lg) },
-            ]}
-          >
-            <Text role="heading" type="heading">
-              {title}
-            </Text>
-            {children}
-          </Column>
-        </InSheetContext>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+    <Portal handleOnUnmount={animateAndRemove}>
+      <GestureHandlerRootView key={key} style={styles.overlay}>
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+
+          topInset={top + SPACE.sm}
+          enablePanDownToClose={!locked}
+          keyboardBlurBehavior="restore"
+          backdropComponent={backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          onClose={handleClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <TextInputContext value={SHEET_INPUT}>
+              <Column
+                role="dialog"
+                aria-modal
+                aria-label={title}
+                gap="md"
+                style={[
+                  styles.content,
+                  { paddingBottom: Math.max(bottom, SPACE.lg) },
+                ]}
+              >
+                <Text role="heading" type="heading">
+                  {title}
+                </Text>
+                {children}
+              </Column>
+            </TextInputContext>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Portal>
   );
 }
 
 const useStyles = themedStyles(colors => ({
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { DAY, NIGHT, type Palette } from './tokens';
@@ -10,13 +11,14 @@ export const useIsNight = (): boolean => useContext(NightContext);
 
 export const useColors = (): Palette => (useIsNight() ? NIGHT : DAY);
 
-/** Builds a style sheet for each theme, and gives the hook that picks one. */
+/** Returns a hook for the current theme's style sheet, which is built on first use. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Palette) => Styles,
 ): () => Styles {
-  const day = StyleSheet.create(build(DAY));
-  const night = StyleSheet.create(build(NIGHT));
+  const getStyles = weakMapMemoize((colors: Palette) =>
+    StyleSheet.create(build(colors)),
+  );
   return function useStyles() {
-    return useIsNight() ? night : day;
+    return getStyles(useColors());
   };
 }
