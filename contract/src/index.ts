@@ -18,7 +18,6 @@ export * from './schemas/error';
 export * from './schemas/flight';
 export * from './schemas/image';
 export * from './schemas/message';
-export * from './schemas/platform';
 export * from './schemas/position';
 export * from './schemas/primitives';
 export * from './schemas/sync';

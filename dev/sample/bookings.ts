@@ -1,4 +1,4 @@
-import type { TripInput } from '@landau/contract';
+import type { TripInput } from '@landau/contract/platform';
 import { PLACES, type SamplePlace } from './places';
 
 export type SampleBooking = Partial<TripInput> &

@@ -1,4 +1,5 @@
 import { isFinished, routes } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import { hash } from '@node-rs/argon2';
 import {
   createCompany,
@@ -35,15 +36,15 @@ async function fill(
   platform: ApiCaller,
   pagesUrl: string,
 ): Promise<void> {
-  await platform(routes.putCompany, {
+  await platform(platformRoutes.putCompany, {
     body: { ...COMPANY, logoUrl: `${pagesUrl}/logos/lakeshore.svg` },
   });
-  await platform(routes.putTemplates, {
+  await platform(platformRoutes.putTemplates, {
     body: { templates: TEMPLATES.map(body => ({ body })) },
   });
   const passwordHash = await hash(SAMPLE_PASSWORD);
   for (const person of Object.values(PEOPLE)) {
-    await platform(routes.putUser, { params: person, body: person });
+    await platform(platformRoutes.putUser, { params: person, body: person });
     await backend.db.manager.update(UserEntity, person.id, {
       passwordHash,
       notifyNewReservations: person.role === 'manager',
@@ -51,7 +52,7 @@ async function fill(
   }
   for (const { id, driver, booking, status, minutesFromNow } of SAMPLE_TRIPS) {
     const params = { id };
-    const trip = await platform(routes.putTrip, {
+    const trip = await platform(platformRoutes.putTrip, {
       params,
       body: timed(booking, inMinutes(minutesFromNow), pagesUrl),
     });
@@ -59,7 +60,8 @@ async function fill(
     const phone = await signIn(backend, driver);
     await workTrip(phone, trip, status);
     if (status === 'completed') await layTrack(phone, trip);
-    if (status === 'cancelled') await platform(routes.cancelTrip, { params });
+    if (status === 'cancelled')
+      await platform(platformRoutes.cancelTrip, { params });
 
     const { alerts } = await phone(routes.sync, { query: {} });
     const ids = alerts
@@ -78,7 +80,7 @@ async function bringUpToToday(
 ): Promise<void> {
   for (const { id, minutesFromNow } of SAMPLE_TRIPS) {
     const params = { id };
-    const trip = await platform(routes.getTripRecord, { params });
+    const trip = await platform(platformRoutes.getTripRecord, { params });
     if (
       isFinished(trip.status) ||
       Date.now() - Date.parse(trip.pickupAt) < STALE_AFTER_MS
@@ -89,7 +91,7 @@ async function bringUpToToday(
       'UPDATE log_entries SET "recordedAt" = "recordedAt" + ($2::timestamptz - $3::timestamptz) WHERE "tripId" = $1',
       [id, pickupAt, trip.pickupAt],
     );
-    await platform(routes.putTrip, {
+    await platform(platformRoutes.putTrip, {
       params,
       body: timed(trip, pickupAt, pagesUrl),
     });

@@ -1,4 +1,5 @@
-import { companyInput, id } from '@landau/contract';
+import { id } from '@landau/contract';
+import { companyInput } from '@landau/contract/platform';
 import { parseArgs } from 'node:util';
 import type { DataSource } from 'typeorm';
 import * as z from 'zod';

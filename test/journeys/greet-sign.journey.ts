@@ -1,4 +1,4 @@
-import { routes } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
@@ -73,7 +73,7 @@ test("the operator's logo is saved ahead, and shows after a relaunch with no sig
   driver,
   baseURL,
 }) => {
-  await fleet.platform(routes.putCompany, {
+  await fleet.platform(platformRoutes.putCompany, {
     body: { name: 'Harbor Livery', logoUrl: `${baseURL}/logos/lakeshore.svg` },
   });
   await fleet.addTrip(driver, 'on_location');

@@ -1,10 +1,10 @@
-import { routes } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import { TEMPLATES } from '../../dev/sample/people';
 import { expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
 
 const addTemplates = fleet =>
-  fleet.platform(routes.putTemplates, {
+  fleet.platform(platformRoutes.putTemplates, {
     body: { templates: TEMPLATES.map(body => ({ body })) },
   });
 

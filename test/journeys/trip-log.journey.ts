@@ -1,4 +1,5 @@
-import { routes, STAGES } from '@landau/contract';
+import { STAGES } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import { expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
 
@@ -77,7 +78,7 @@ test('Acceptance check 5: signature required', async ({
       status: 'completed',
       signature: { signerName: 'Kwame Osei', signedBy: 'passenger' },
     });
-  const image = await fleet.platform(routes.getRecordedSignature, {
+  const image = await fleet.platform(platformRoutes.getRecordedSignature, {
     params: (await fleet.record(trip.id)).signature!,
   });
   expect(image.length).toBeGreaterThan(2000);

@@ -1,4 +1,4 @@
-import { routes } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import { PLACES } from '../../dev/sample/places';
 import { expect, test } from './support/fixtures';
 import { inspect } from './support/inspect';
@@ -30,7 +30,7 @@ test('a five-stop day with long names shows whole, and dispatch is one tap away'
   fleet,
   driver,
 }) => {
-  await fleet.platform(routes.putCompany, {
+  await fleet.platform(platformRoutes.putCompany, {
     body: { name: 'Harbor Livery', dispatchPhone: '312.555.0100 x12' },
   });
   const long = {

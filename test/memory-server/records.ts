@@ -1,4 +1,5 @@
-import { trip, tripInput, type Trip, type User } from '@landau/contract';
+import { trip, type Trip, type User } from '@landau/contract';
+import { tripInput } from '@landau/contract/platform';
 import { randomUUID } from 'node:crypto';
 import { BOOKINGS, inMinutes } from '../../dev/sample/bookings';
 

@@ -1,4 +1,5 @@
 import { routes, type Route } from '@landau/contract';
+import { allRoutes } from '@landau/contract/platform';
 import { send } from '../../dev/api-caller';
 import { createFleet } from '../support/fleet';
 import { useBackend } from '../support/test-backend';
@@ -13,12 +14,12 @@ beforeAll(async () => {
   owner = await createRequestFixtures(backend);
 });
 
-const ALL_ROUTES = Object.keys(routes);
+const ALL_ROUTES = Object.keys(allRoutes);
 const DRIVER_ROUTES = ALL_ROUTES.filter(
-  name => routes[name].access === 'driver',
+  name => allRoutes[name].access === 'driver',
 );
 const PLATFORM_ROUTES = ALL_ROUTES.filter(
-  name => routes[name].access === 'platform',
+  name => allRoutes[name].access === 'platform',
 );
 const AUTHENTICATED_ROUTES = [...DRIVER_ROUTES, ...PLATFORM_ROUTES];
 
@@ -34,7 +35,7 @@ async function sendRequests(
   const statuses = {};
   let responseText = '';
   for (const name of routeNames) {
-    const route = routes[name];
+    const route = allRoutes[name];
     const response = await send(
       backend.url,
       route,

@@ -3,8 +3,8 @@ import {
   MAX_BODY_BYTES,
   MAX_PHOTO_BYTES,
   MAX_SIGNATURE_BYTES,
-  routes,
 } from '@landau/contract';
+import { allRoutes } from '@landau/contract/platform';
 import { gzipSync } from 'node:zlib';
 import sharp from 'sharp';
 import { send } from '../../dev/api-caller';
@@ -23,10 +23,12 @@ beforeAll(async () => {
 const GZIP_HEADERS = { 'Content-Encoding': 'gzip' };
 
 const listRoutesWith = (...parts: string[]) =>
-  Object.keys(routes).filter(name => parts.some(part => routes[name][part]));
+  Object.keys(allRoutes).filter(name =>
+    parts.some(part => allRoutes[name][part]),
+  );
 
 const getToken = (routeName: string) =>
-  fixtures.bearerTokens[routes[routeName].access];
+  fixtures.bearerTokens[allRoutes[routeName].access];
 
 const parseResponse = async (response: Response) => ({
   status: response.status,
@@ -34,12 +36,12 @@ const parseResponse = async (response: Response) => ({
 });
 
 const sendRequest = (routeName: string, request: object) =>
-  send(backend.url, routes[routeName], request, getToken(routeName)).then(
+  send(backend.url, allRoutes[routeName], request, getToken(routeName)).then(
     parseResponse,
   );
 
 function sendRawBody(routeName: string, body, headers = {}) {
-  const route = routes[routeName];
+  const route = allRoutes[routeName];
   return fetch(
     backend.url + fillPath(route, fixtures.requests[routeName].params),
     {
@@ -154,7 +156,7 @@ describe.each(listRoutesWith('body'))('%s', routeName => {
   });
 
   test('returns 413 for an oversized body, compressed or not', async () => {
-    const maxBytes = routes[routeName].maxBodyBytes ?? MAX_BODY_BYTES;
+    const maxBytes = allRoutes[routeName].maxBodyBytes ?? MAX_BODY_BYTES;
     const body = Buffer.alloc(maxBytes + 1, ' ');
     const expected = {
       status: 413,

@@ -1,4 +1,4 @@
-import { routes } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { apiCaller } from '../../dev/api-caller';
@@ -68,7 +68,7 @@ describe('admin', () => {
   }
 
   const putCompany = (apiKey: string) =>
-    apiCaller(backend.url, apiKey)(routes.putCompany, {
+    apiCaller(backend.url, apiKey)(platformRoutes.putCompany, {
       body: { name: 'Kyoto Hire' },
     });
 

@@ -1,4 +1,4 @@
-import { routes } from '@landau/contract';
+import { allRoutes } from '@landau/contract/platform';
 import { send } from '../../dev/api-caller';
 import { createLogger } from '../../server/src/core/logger';
 import { useBackend } from '../support/test-backend';
@@ -21,7 +21,7 @@ async function sendRequest(
   routeName: string,
   request = fixtures.requests[routeName],
 ) {
-  const route = routes[routeName];
+  const route = allRoutes[routeName];
   const response = await send(
     backend.url,
     route,

@@ -1,4 +1,5 @@
 import { routes } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import { randomUUID } from 'node:crypto';
 import { apiCaller } from '../../dev/api-caller';
 import { migrations } from '../../server/src/core/database/migrations';
@@ -81,17 +82,17 @@ describe('concurrent writers on both servers', () => {
     const callPlatform = createRoundRobinClient(fleet.apiKey);
     const params = { id: randomUUID() };
     const body = booking({ bookedBy: 'client', driverId: secondDriver.id });
-    await callPlatform(routes.putTrip, {
+    await callPlatform(platformRoutes.putTrip, {
       params,
       body: { ...body, driverId: firstDriver.id },
     });
     await firstDriver.call(routes.acceptTrip, { params });
-    await callPlatform(routes.putTrip, { params, body });
-    await callPlatform(routes.putTrip, {
+    await callPlatform(platformRoutes.putTrip, { params, body });
+    await callPlatform(platformRoutes.putTrip, {
       params,
       body: { ...body, notes: 'Two cases' },
     });
-    await callPlatform(routes.cancelTrip, { params });
+    await callPlatform(platformRoutes.cancelTrip, { params });
 
     return [
       { userId: firstDriver.id, type: 'trip_offered' },
@@ -142,7 +143,9 @@ describe('concurrent writers on both servers', () => {
     const events = [];
     while (events.length < expectedCount) {
       const query = { cursor: events.at(-1)?.id, wait: 15 };
-      events.push(...(await callPlatform(routes.listEvents, { query })).items);
+      events.push(
+        ...(await callPlatform(platformRoutes.listEvents, { query })).items,
+      );
     }
     return events;
   }

@@ -1,4 +1,4 @@
-import { routes } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import { MAX_LOGO_BYTES } from '../../app/src/modules/greet-sign/repositories/logo.repository';
 import {
   LogoKeeper,
@@ -44,7 +44,7 @@ const kept = () =>
 const untilKept = names => eventually(() => expect(kept()).toEqual(names));
 
 test('logos are fetched with no token, open with no signal, and go at sign-out', async () => {
-  await fleet.platform(routes.putCompany, {
+  await fleet.platform(platformRoutes.putCompany, {
     body: { name: 'Harbor Livery', logoUrl: `${host.url}/operator` },
   });
   await fleet.addTrip(driver);

@@ -4,6 +4,7 @@ import {
   type TripStatus,
   type UserInput,
 } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import { hash } from '@node-rs/argon2';
 import { randomUUID } from 'node:crypto';
 import { apiCaller } from '../../dev/api-caller';
@@ -12,7 +13,9 @@ import { workTrip } from '../../dev/sample/work-trip';
 import type { Backend } from '../../dev/services/backend';
 import { hashSecret } from '../../server/src/core/secrets';
 
-export type TripFields = Partial<RouteInput<typeof routes.putTrip>['body']>;
+export type TripFields = Partial<
+  RouteInput<typeof platformRoutes.putTrip>['body']
+>;
 export type Fleet = Awaited<ReturnType<typeof createFleet>>;
 export type Driver = Awaited<ReturnType<Fleet['addDriver']>>;
 
@@ -51,7 +54,7 @@ export async function createFleet(
       ...fields,
     };
     const change = (changes: Partial<UserInput>) =>
-      platform(routes.putUser, {
+      platform(platformRoutes.putUser, {
         params: { id },
         body: { ...details, ...changes },
       });
@@ -76,9 +79,9 @@ export async function createFleet(
   }
 
   const record = (id: string) =>
-    platform(routes.getTripRecord, { params: { id } });
+    platform(platformRoutes.getTripRecord, { params: { id } });
   const cancel = (id: string) =>
-    platform(routes.cancelTrip, { params: { id } });
+    platform(platformRoutes.cancelTrip, { params: { id } });
 
   /** Books a trip for a driver, or for nobody, and works it as far as a status. */
   async function addTrip(
@@ -86,7 +89,7 @@ export async function createFleet(
     status: TripStatus = 'offered',
     fields: TripFields = {},
   ) {
-    const trip = await platform(routes.putTrip, {
+    const trip = await platform(platformRoutes.putTrip, {
       params: { id: randomUUID() },
       body: booking({ driverId: driver?.id, ...fields }),
     });
@@ -95,13 +98,13 @@ export async function createFleet(
   }
 
   const changeTrip = async (id: string, changes: TripFields) =>
-    platform(routes.putTrip, {
+    platform(platformRoutes.putTrip, {
       params: { id },
       body: { ...(await record(id)), ...changes },
     });
 
   async function track(id: string, cursor?: string) {
-    const { items, nextCursor } = await platform(routes.listPositions, {
+    const { items, nextCursor } = await platform(platformRoutes.listPositions, {
       params: { id },
       query: { cursor },
     });
@@ -109,7 +112,7 @@ export async function createFleet(
   }
 
   async function events(type?: string) {
-    const { items } = await platform(routes.listEvents, { query: {} });
+    const { items } = await platform(platformRoutes.listEvents, { query: {} });
     return items.filter(event => !type || event.type === type);
   }
 

@@ -1,7 +1,6 @@
 import { done } from '../schemas/primitives';
 import { accountRoutes } from './account.routes';
 import { chargeRoutes } from './charge.routes';
-import { platformRoutes } from './platform.routes';
 import type { Route } from './route';
 import { tripRoutes } from './trip.routes';
 import { uploadRoutes } from './upload.routes';
@@ -14,11 +13,11 @@ const checkHealth = {
   reply: done,
 } as const satisfies Route;
 
+/** Every route but the platform API's. */
 export const routes = {
   checkHealth,
   ...accountRoutes,
   ...tripRoutes,
   ...uploadRoutes,
   ...chargeRoutes,
-  ...platformRoutes,
 };

@@ -1,4 +1,4 @@
-import { routes } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import { useState, type ReactNode } from 'react';
 import type { ApiCaller } from '../../api-caller';
 import { BOOKINGS, inMinutes, timed } from '../../sample/bookings';
@@ -31,7 +31,7 @@ export function BookingForm({
       inMinutes(Number(minutes)),
       location.origin,
     );
-    const { id } = await platform(routes.putTrip, {
+    const { id } = await platform(platformRoutes.putTrip, {
       params: { id: crypto.randomUUID() },
       body: { ...booking, ...by, reference },
     });

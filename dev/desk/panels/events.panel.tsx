@@ -1,4 +1,4 @@
-import { routes, type PlatformEvent } from '@landau/contract';
+import { platformRoutes, type PlatformEvent } from '@landau/contract/platform';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { apiCaller } from '../../api-caller';
@@ -18,9 +18,12 @@ export function EventsPanel({ apiKey, trips }: DeskState): ReactNode {
     refetchInterval: 1000,
     async queryFn({ client, queryKey }): Promise<PlatformEvent[]> {
       const known = client.getQueryData<PlatformEvent[]>(queryKey) ?? [];
-      const { items } = await apiCaller('/api', apiKey)(routes.listEvents, {
-        query: { cursor: known.at(-1)?.id },
-      });
+      const { items } = await apiCaller('/api', apiKey)(
+        platformRoutes.listEvents,
+        {
+          query: { cursor: known.at(-1)?.id },
+        },
+      );
       return [...known, ...items].slice(-SHOWN_EVENTS);
     },
   });

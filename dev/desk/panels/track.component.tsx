@@ -1,9 +1,5 @@
-import {
-  dropoffPoint,
-  routes,
-  type TripRecord,
-  type VehiclePosition,
-} from '@landau/contract';
+import { dropoffPoint, type VehiclePosition } from '@landau/contract';
+import { platformRoutes, type TripRecord } from '@landau/contract/platform';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { ApiCaller } from '../../api-caller';
@@ -17,7 +13,7 @@ export function Track({
   platform: ApiCaller;
 }): ReactNode {
   async function readFrom(cursor?: string): Promise<VehiclePosition[]> {
-    const { items, nextCursor } = await platform(routes.listPositions, {
+    const { items, nextCursor } = await platform(platformRoutes.listPositions, {
       params: { id: trip.id },
       query: { cursor },
     });

@@ -1,4 +1,4 @@
-import { routes, type TripRecord } from '@landau/contract';
+import { platformRoutes, type TripRecord } from '@landau/contract/platform';
 import type { ReactNode } from 'react';
 import type { ApiCaller } from '../../api-caller';
 import { PLACES } from '../../sample/places';
@@ -18,7 +18,10 @@ export function TripEditor({
   const { driverId } = trip;
   const change = (changes: Partial<TripRecord>): void =>
     run(() =>
-      platform(routes.putTrip, { params, body: { ...trip, ...changes } }),
+      platform(platformRoutes.putTrip, {
+        params,
+        body: { ...trip, ...changes },
+      }),
     );
   const move = (minutes: number): void =>
     change({
@@ -87,7 +90,10 @@ export function TripEditor({
           <button
             onClick={() =>
               run(() =>
-                platform(routes.offerTrip, { params, body: { driverId } }),
+                platform(platformRoutes.offerTrip, {
+                  params,
+                  body: { driverId },
+                }),
               )
             }
           >
@@ -96,7 +102,9 @@ export function TripEditor({
         )}
         <button
           className="danger"
-          onClick={() => run(() => platform(routes.cancelTrip, { params }))}
+          onClick={() =>
+            run(() => platform(platformRoutes.cancelTrip, { params }))
+          }
         >
           Cancel trip
         </button>

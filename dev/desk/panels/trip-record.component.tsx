@@ -1,9 +1,5 @@
-import {
-  formatMoney,
-  routes,
-  STAGE_NAMES,
-  type TripRecord,
-} from '@landau/contract';
+import { formatMoney, STAGE_NAMES } from '@landau/contract';
+import { platformRoutes, type TripRecord } from '@landau/contract/platform';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { dotted } from '../../../app/src/shared/format/words';
@@ -71,7 +67,9 @@ function SignatureImage({
       URL.createObjectURL(
         new Blob([
           (
-            await platform(routes.getRecordedSignature, { params: { id } })
+            await platform(platformRoutes.getRecordedSignature, {
+              params: { id },
+            })
           ).slice(),
         ]),
       ),
@@ -88,7 +86,7 @@ export function TripRecordCard({
 }): ReactNode {
   const { data: trip } = useQuery({
     queryKey: ['record', listed.id, listed.updatedAt],
-    queryFn: () => platform(routes.getTripRecord, { params: listed }),
+    queryFn: () => platform(platformRoutes.getTripRecord, { params: listed }),
     placeholderData: keepPreviousData,
   });
   if (!trip) return null;

@@ -1,4 +1,5 @@
 import { routes, type Route } from '@landau/contract';
+import { allRoutes } from '@landau/contract/platform';
 import * as z from 'zod';
 import { send } from '../../../../dev/api-caller';
 import { createRequestFixtures } from '../../../../test/operations/support/valid-requests';
@@ -50,7 +51,7 @@ test('the document has one operation for each route', () => {
   const operationIds = Object.values(document.paths)
     .flatMap(path => Object.values(path!))
     .map(operation => operation.operationId);
-  expect(operationIds.sort()).toEqual(Object.keys(routes).sort());
+  expect(operationIds.sort()).toEqual(Object.keys(allRoutes).sort());
 });
 
 test('every $ref resolves', () => {
@@ -63,7 +64,7 @@ test('every $ref resolves', () => {
   expect(definitions).toEqual(expect.arrayContaining(references));
 });
 
-describe.each(Object.entries<Route>(routes))('%s', (_, route) => {
+describe.each(Object.entries<Route>(allRoutes))('%s', (_, route) => {
   test('declares its security scheme', () => {
     expect(getOperation(route).security).toEqual(
       route.access === 'public' ? [] : [{ [route.access]: [] }],
@@ -102,7 +103,7 @@ test('an upload route documents its 202 response', () => {
 test('real requests and responses match the published schemas', async () => {
   const { requests, bearerTokens } = await createRequestFixtures(backend);
   for (const [name, request] of Object.entries(requests)) {
-    const route = routes[name];
+    const route = allRoutes[name];
     if (route.replyType) continue;
     const { requestBody, responses } = getOperation(route);
     const response = await send(

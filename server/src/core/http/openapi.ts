@@ -2,7 +2,8 @@ import {
   OpenApiGeneratorV31,
   OpenAPIRegistry,
 } from '@asteasolutions/zod-to-openapi';
-import { errorBody, routes, uploadReceipt, type Route } from '@landau/contract';
+import { errorBody, uploadReceipt, type Route } from '@landau/contract';
+import { allRoutes } from '@landau/contract/platform';
 import type * as z from 'zod';
 import { version } from '../../../package.json';
 
@@ -22,7 +23,7 @@ export function describeApi(servedRoutes: Route[]): object {
     });
   }
   const operationIds = new Map<Route, string>(
-    Object.entries(routes).map(([name, route]) => [route, name]),
+    Object.entries(allRoutes).map(([name, route]) => [route, name]),
   );
   for (const route of servedRoutes) {
     const content = route.replyType

@@ -1,4 +1,5 @@
-import { company, type Company, type CompanyInput } from '@landau/contract';
+import { company, type Company } from '@landau/contract';
+import type { CompanyInput } from '@landau/contract/platform';
 import { randomUUID } from 'node:crypto';
 import type { DataSource, EntityManager } from 'typeorm';
 import { wouldChange } from '../../core/equality';

@@ -1,4 +1,5 @@
 import { routes } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import { randomUUID } from 'node:crypto';
 import { apiCaller } from '../../../../dev/api-caller';
 import { eventually } from '../../../../test/support/eventually';
@@ -33,7 +34,7 @@ async function driverWithCode() {
 }
 
 const invite = (id, email) =>
-  fleet.platform(routes.putUser, {
+  fleet.platform(platformRoutes.putUser, {
     params: { id },
     body: {
       fullName: 'Ines Duarte',

@@ -1,4 +1,5 @@
-import type { ChargeItem, Payment, TripInput } from '@landau/contract';
+import type { ChargeItem, Payment } from '@landau/contract';
+import type { TripInput } from '@landau/contract/platform';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
 /** Kept apart from the trip, so that no read of a trip can carry a fare. */

@@ -1,4 +1,4 @@
-import { routes } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import type { DataSource } from 'typeorm';
 import type { Wakeups } from '../../core/database/wakeups';
 import type { ServerModule } from '../../core/server-module';
@@ -11,7 +11,7 @@ export const eventsModule = (parts: {
   wakeups: Wakeups;
 }): ServerModule => ({
   endpoints: [
-    parts.gate.platform(routes.listEvents, ({ query }, companyId) =>
+    parts.gate.platform(platformRoutes.listEvents, ({ query }, companyId) =>
       listEvents(parts, companyId, query),
     ),
   ],

@@ -1,9 +1,9 @@
+import type { Page } from '@landau/contract';
 import {
   platformEvent,
   type EventType,
-  type Page,
   type PlatformEvent,
-} from '@landau/contract';
+} from '@landau/contract/platform';
 import type { DataSource, EntityManager } from 'typeorm';
 import { replyColumns } from '../../core/database/reply-sql';
 import {

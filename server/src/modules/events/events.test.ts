@@ -1,4 +1,5 @@
 import { routes } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import { eventually } from '../../../../test/support/eventually';
 import {
   createFleet,
@@ -16,7 +17,7 @@ beforeEach(async () => {
 });
 
 const list = (cursor?, wait?) =>
-  fleet.platform(routes.listEvents, { query: { cursor, wait } });
+  fleet.platform(platformRoutes.listEvents, { query: { cursor, wait } });
 const record = (manager, tripId, data = {}) =>
   recordEvent(
     manager,

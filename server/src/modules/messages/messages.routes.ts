@@ -1,4 +1,5 @@
 import { routes } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import type { ServerModule } from '../../core/server-module';
 import { receiveUpload } from '../trips/trip-uploads';
 import type { TripParts } from '../trips/trips.routes';
@@ -18,13 +19,16 @@ export function messagesModule(parts: TripParts): ServerModule {
         items: await listTemplates(db.manager, caller.companyId),
         nextCursor: null,
       })),
-      gate.platform(routes.putTemplates, async ({ body }, companyId) => {
-        const bodies = body.templates.map(template => template.body);
-        return {
-          items: await replaceTemplates(db, companyId, bodies),
-          nextCursor: null,
-        };
-      }),
+      gate.platform(
+        platformRoutes.putTemplates,
+        async ({ body }, companyId) => {
+          const bodies = body.templates.map(template => template.body);
+          return {
+            items: await replaceTemplates(db, companyId, bodies),
+            nextCursor: null,
+          };
+        },
+      ),
     ],
   };
 }

@@ -1,4 +1,5 @@
 import { routes } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import { randomUUID } from 'node:crypto';
 import { createFleet } from '../../../../test/support/fleet';
 import { useBackend } from '../../../../test/support/test-backend';
@@ -13,7 +14,7 @@ beforeEach(async () => {
 
 const bodiesOf = list => list.map(({ body }) => body);
 const put = (...bodies) =>
-  fleet.platform(routes.putTemplates, {
+  fleet.platform(platformRoutes.putTemplates, {
     body: { templates: bodies.map(body => ({ body })) },
   });
 const listed = async (reader = driver) =>

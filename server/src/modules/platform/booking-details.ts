@@ -1,4 +1,5 @@
-import { pickupPoint, type TripInput } from '@landau/contract';
+import { pickupPoint } from '@landau/contract';
+import type { TripInput } from '@landau/contract/platform';
 import { invalidField } from '../../core/http/api-error';
 import { readZone, timeZoneAt, type Zone } from '../../core/time-zones';
 import type { FareEntity } from '../charges/charges.entity';

@@ -1,4 +1,5 @@
-import { isFinished, waypointsOf, type TripInput } from '@landau/contract';
+import { isFinished, waypointsOf } from '@landau/contract';
+import type { TripInput } from '@landau/contract/platform';
 import type { DataSource, EntityManager } from 'typeorm';
 import { FOR_CHANGE, lockId } from '../../core/database/locks';
 import { isSame, wouldChange } from '../../core/equality';

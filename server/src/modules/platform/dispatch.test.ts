@@ -1,4 +1,5 @@
 import { routes, TRIP_STATUSES } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import { randomUUID } from 'node:crypto';
 import {
   booking,
@@ -28,7 +29,7 @@ const BARE_TRIP = {
   vehicleLabel: 'Jaguar XJ',
 };
 const put = (body, id = randomUUID()) =>
-  fleet.platform(routes.putTrip, { params: { id }, body });
+  fleet.platform(platformRoutes.putTrip, { params: { id }, body });
 
 describe('a trip', () => {
   test('needs only the required fields, gets its zone and distance, and guesses no name or city', async () => {
@@ -105,7 +106,7 @@ describe('a trip', () => {
         fleet.changeTrip(trip.id, { ...body, prepaidMinor: 1 }),
       ).rejects.toMatchObject(refusal);
       await expect(
-        fleet.platform(routes.offerTrip, { params: trip, body }),
+        fleet.platform(platformRoutes.offerTrip, { params: trip, body }),
       ).rejects.toMatchObject(refusal);
       expect(await fleet.record(trip.id)).toEqual(trip);
     },
@@ -190,7 +191,7 @@ describe('a user', () => {
 });
 
 test("the company's details are replaced whole, and its currency is not among them", async () => {
-  const set = body => fleet.platform(routes.putCompany, { body });
+  const set = body => fleet.platform(platformRoutes.putCompany, { body });
   expect(
     await set({
       name: ' Mayfair Cars ',

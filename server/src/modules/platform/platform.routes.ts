@@ -1,4 +1,4 @@
-import { routes } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import type { ServerModule } from '../../core/server-module';
 import { updateCompany } from '../accounts/company.service';
 import { putUser } from '../accounts/user.service';
@@ -21,27 +21,36 @@ export function platformModule({
   const readRecord = tripRecordReader(db);
   return {
     endpoints: [
-      gate.platform(routes.putCompany, ({ body }, companyId) =>
+      gate.platform(platformRoutes.putCompany, ({ body }, companyId) =>
         updateCompany(db, companyId, body),
       ),
-      gate.platform(routes.putUser, ({ params, body }, companyId) =>
+      gate.platform(platformRoutes.putUser, ({ params, body }, companyId) =>
         putUser(db, { id: params.id, companyId }, body),
       ),
-      gate.platform(routes.getTripRecord, ({ params }, companyId) =>
+      gate.platform(platformRoutes.getTripRecord, ({ params }, companyId) =>
         readRecord(companyId, params.id),
       ),
-      gate.platform(routes.putTrip, async ({ params, body }, companyId) => {
-        await dispatch.put(companyId, params.id, body);
-        return readRecord(companyId, params.id);
-      }),
-      gate.platform(routes.offerTrip, async ({ params, body }, companyId) => {
-        await dispatch.offer(companyId, params.id, body.driverId);
-        return readRecord(companyId, params.id);
-      }),
-      gate.platform(routes.cancelTrip, async ({ params }, companyId) => {
-        await dispatch.cancel(companyId, params.id);
-        return readRecord(companyId, params.id);
-      }),
+      gate.platform(
+        platformRoutes.putTrip,
+        async ({ params, body }, companyId) => {
+          await dispatch.put(companyId, params.id, body);
+          return readRecord(companyId, params.id);
+        },
+      ),
+      gate.platform(
+        platformRoutes.offerTrip,
+        async ({ params, body }, companyId) => {
+          await dispatch.offer(companyId, params.id, body.driverId);
+          return readRecord(companyId, params.id);
+        },
+      ),
+      gate.platform(
+        platformRoutes.cancelTrip,
+        async ({ params }, companyId) => {
+          await dispatch.cancel(companyId, params.id);
+          return readRecord(companyId, params.id);
+        },
+      ),
     ],
   };
 }

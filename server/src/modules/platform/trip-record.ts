@@ -1,4 +1,4 @@
-import { tripRecord, type TripRecord } from '@landau/contract';
+import { tripRecord, type TripRecord } from '@landau/contract/platform';
 import type { DataSource } from 'typeorm';
 import { prepare } from '../../core/database/database';
 import { replyColumns } from '../../core/database/reply-sql';

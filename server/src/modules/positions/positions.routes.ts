@@ -1,4 +1,5 @@
 import { routes } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import type { ServerModule } from '../../core/server-module';
 import type { TripParts } from '../trips/trips.routes';
 import { positionWriter } from './position-writer';
@@ -11,8 +12,10 @@ export function positionsModule({ db, gate }: TripParts): ServerModule {
       gate.driver(routes.postPositions, ({ body }, caller) =>
         write({ driverId: caller.id, positions: body.positions }),
       ),
-      gate.platform(routes.listPositions, ({ params, query }, companyId) =>
-        readTrack(db, companyId, params.id, query.cursor),
+      gate.platform(
+        platformRoutes.listPositions,
+        ({ params, query }, companyId) =>
+          readTrack(db, companyId, params.id, query.cursor),
       ),
     ],
     prune: () => pruneTracks(db),

@@ -1,4 +1,5 @@
 import { routes } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import { eventually } from '../../../../test/support/eventually';
 import {
   createFleet,
@@ -154,7 +155,9 @@ describe('a waiting device', () => {
 
   test("hears of the company's details, but not of a repeat of them", async () => {
     const rename = () =>
-      fleet.platform(routes.putCompany, { body: { name: 'Lakeside Cars' } });
+      fleet.platform(platformRoutes.putCompany, {
+        body: { name: 'Lakeside Cars' },
+      });
     expect((await heardWhileWaiting(rename)).company.name).toBe(
       'Lakeside Cars',
     );
@@ -166,7 +169,7 @@ describe('a waiting device', () => {
     const body = { templates: [{ body: 'Your driver has arrived!' }] };
     expect(
       await heardWhileWaiting(() =>
-        fleet.platform(routes.putTemplates, { body }),
+        fleet.platform(platformRoutes.putTemplates, { body }),
       ),
     ).toMatchObject(body);
   });

@@ -1,4 +1,5 @@
 import { routes } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import type { ServerModule } from '../../core/server-module';
 import { receiveUpload } from '../trips/trip-uploads';
 import type { TripParts } from '../trips/trips.routes';
@@ -25,8 +26,9 @@ export function tripLogModule(parts: TripParts): ServerModule {
       gate.driver(routes.getSignatureImage, ({ params }, caller) =>
         readSignatureImage(db, params.id, caller.companyId, caller.id),
       ),
-      gate.platform(routes.getRecordedSignature, ({ params }, companyId) =>
-        readSignatureImage(db, params.id, companyId),
+      gate.platform(
+        platformRoutes.getRecordedSignature,
+        ({ params }, companyId) => readSignatureImage(db, params.id, companyId),
       ),
     ],
   };

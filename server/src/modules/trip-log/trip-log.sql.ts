@@ -1,4 +1,5 @@
 import { logEntry, problem, routes, signature } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import {
   isoSql,
   jsonList,
@@ -16,7 +17,7 @@ const VIEWS = {
   platform: {
     entries: 'true',
     problems: 'true',
-    imageRoute: routes.getRecordedSignature,
+    imageRoute: platformRoutes.getRecordedSignature,
   },
 };
 

@@ -1,4 +1,5 @@
 import { routes, STAGES } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { send } from '../../../../dev/api-caller';
@@ -131,7 +132,7 @@ describe('the signature', () => {
       lng: -87.61,
       imagePath: `/platform/signatures/${signature.id}`,
     });
-    const image = await fleet.platform(routes.getRecordedSignature, {
+    const image = await fleet.platform(platformRoutes.getRecordedSignature, {
       params: signature,
     });
     expect(await sharp(image).metadata()).toMatchObject({

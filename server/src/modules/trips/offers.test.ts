@@ -1,4 +1,5 @@
 import { routes } from '@landau/contract';
+import { platformRoutes } from '@landau/contract/platform';
 import {
   createFleet,
   type Driver,
@@ -87,7 +88,7 @@ test('an Accept that races a reassignment never accepts for the new driver', asy
   for (let round = 0; round < 5; round++) {
     const trip = await fleet.addTrip(driver);
     await Promise.allSettled([
-      fleet.platform(routes.offerTrip, {
+      fleet.platform(platformRoutes.offerTrip, {
         params: trip,
         body: { driverId: colleague.id },
       }),
@@ -105,7 +106,7 @@ test('an Accept that races a reassignment never accepts for the new driver', asy
 test('a declined trip can be offered again, and the reason stays in the events', async () => {
   const trip = await fleet.addTrip(driver, 'declined');
   const offer = () =>
-    fleet.platform(routes.offerTrip, {
+    fleet.platform(platformRoutes.offerTrip, {
       params: trip,
       body: { driverId: driver.id },
     });

@@ -1,4 +1,5 @@
-import type { EventType, UploadReceipt } from '@landau/contract';
+import type { UploadReceipt } from '@landau/contract';
+import type { EventType } from '@landau/contract/platform';
 import type {
   DataSource,
   EntityManager,
