@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '../theme';
@@ -8,14 +9,15 @@ interface Props extends ViewProps {
   fill?: boolean;
 }
 
+const getGapStyle = weakMapMemoize(
+  (gap: number) =>
+    StyleSheet.create({ gap: { columnGap: gap, rowGap: gap } }).gap,
+);
+
 export function Column({ gap, fill, style, ...rest }: Props): ReactNode {
   return (
     <View
-      style={[
-        gap && { columnGap: SPACE[gap], rowGap: SPACE[gap] },
-        fill && styles.fill,
-        style,
-      ]}
+      style={[gap && getGapStyle(SPACE[gap]), fill && styles.fill, style]}
       {...rest}
     />
   );

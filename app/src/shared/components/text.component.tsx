@@ -1,5 +1,6 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { TYPE, useColors, type ColorName, type TypeName } from '../theme';
 
 // Large type grows less with the system's text size, as it does in the system's own apps.
@@ -9,6 +10,11 @@ const LARGEST_SCALE: Partial<Record<TypeName, number>> = {
   heading: 1.6,
   count: 1.3,
 };
+
+const getTextStyle = weakMapMemoize(
+  (type: TypeName, color: string) =>
+    StyleSheet.create({ text: { ...TYPE[type], color, flexShrink: 1 } }).text,
+);
 
 interface Props extends TextProps {
   type?: TypeName;
@@ -28,8 +34,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={LARGEST_SCALE[type] ?? 2}
       style={[
-        TYPE[type],
-        { color: colors[color], flexShrink: 1 },
+        getTextStyle(type, colors[color]),
         centered && { textAlign: 'center' },
         style,
       ]}
