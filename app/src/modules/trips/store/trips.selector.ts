@@ -14,20 +14,22 @@ import { tripsSlice } from './trips.slice';
 export const entryFor = (trip: TripView, stage: Stage): EntryView | undefined =>
   trip.logEntries.find(entry => entry.stage === stage);
 
+const selectSortedTrips = createSelector([tripsSlice.selectSlice], trips =>
+  Object.values(trips).sort(
+    (left, right) => Date.parse(left.pickupAt) - Date.parse(right.pickupAt),
+  ),
+);
+
 /** Soonest pickup first. */
 export const selectTripViews = createSelector(
-  [tripsSlice.selectSlice, selectQueue],
+  [selectSortedTrips, selectQueue],
   (trips, queue) =>
-    Object.values(trips)
-      .map(trip =>
-        layQueueOver(
-          trip,
-          queue.filter(item => item.tripId === trip.id),
-        ),
-      )
-      .sort(
-        (one, other) => Date.parse(one.pickupAt) - Date.parse(other.pickupAt),
+    trips.map(trip =>
+      layQueueOver(
+        trip,
+        queue.filter(item => item.tripId === trip.id),
       ),
+    ),
 );
 
 export const selectTrip =

@@ -102,8 +102,8 @@ export function TripListFrame({
             )}
           </Column>
         )}
-        initialNumToRender={8}
-        windowSize={5}
+        initialNumToRender={above ? 6 : 8}
+        windowSize={3}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Column gap="md">
