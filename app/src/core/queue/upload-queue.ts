@@ -59,7 +59,8 @@ export class UploadQueue {
     );
     this.held.add(id);
     await this.store.add(upload, id);
-    await this.store.remove(outdated.map(item => item.id)).catch(carryOn);
+    if (outdated.length > 0)
+      await this.store.remove(outdated.map(item => item.id)).catch(carryOn);
 
     let withdrawal: Promise<unknown> = Promise.resolve();
     const release = async (): Promise<void> => {

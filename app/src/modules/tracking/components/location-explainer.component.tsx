@@ -7,7 +7,10 @@ import {
   showFailure,
 } from '../../../shared/components';
 import { useService } from '../../../shared/hooks';
-import { selectCurrentTrip } from '../../trips/store/trips.selector';
+import {
+  selectCurrentTrip,
+  type TripsState,
+} from '../../trips/store/trips.selector';
 import { Tracker } from '../services/tracker.service';
 import { locationAccessSlice } from '../store/location-access.slice';
 
@@ -46,10 +49,12 @@ export function LocationExplainer({ onClose }: { onClose(): void }): ReactNode {
 /** Opens by itself when a trip starts before the driver has ever been asked. */
 export function FirstTripExplainer(): ReactNode {
   const access = useSelector(locationAccessSlice.selectSlice);
-  const trip = useSelector(selectCurrentTrip);
+  const isTripRunning = useSelector(
+    (state: TripsState) => selectCurrentTrip(state) !== undefined,
+  );
   const [seen, setSeen] = useState(false);
   return (
-    trip &&
+    isTripRunning &&
     access?.grant === 'askable' &&
     !seen && <LocationExplainer onClose={() => setSeen(true)} />
   );

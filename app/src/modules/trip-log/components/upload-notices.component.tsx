@@ -12,6 +12,9 @@ import { counted, dotted } from '../../../shared/format/words';
 import { useFormat, useStack } from '../../../shared/hooks';
 import { evidenceNoted, evidenceSlice } from '../store/evidence.slice';
 
+const selectRefusedCount = (state: Parameters<typeof selectQueue>[0]): number =>
+  selectQueue(state).filter(item => item.refusal !== null).length;
+
 export function OfflineNotice({ onPress }: { onPress?(): void }): ReactNode {
   const format = useFormat();
   const lastSyncAtMs = useSelector(selectLastSyncAtMs);
@@ -35,9 +38,7 @@ export function UploadNotices(): ReactNode {
   const { navigate } = useStack();
   const offline = useSelector(selectOffline);
   const storageFailed = useSelector(selectStorageFailed);
-  const refused = useSelector(selectQueue).filter(
-    item => item.refusal !== null,
-  ).length;
+  const refused = useSelector(selectRefusedCount);
   const evidence = useSelector(evidenceSlice.selectSlice);
   const openUnsent = (): void => navigate('UnsentWork');
   return (

@@ -1,5 +1,5 @@
 import { isRunning, nextTarget, passengerLabel } from '@landau/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import {
   Card,
   Chip,
@@ -20,6 +20,26 @@ import { StageProgress } from '../../trip-log/components/stage-progress.componen
 import { WaitClock } from '../../trip-log/components/wait-clock.component';
 import { useTrip } from '../../trips/hooks/use-trip.hook';
 import { onNavy, STATUS_CHIPS, tripTime } from '../../trips/trip-text';
+
+const TripSummary = memo(function TripSummary({
+  time,
+  title,
+  address,
+}: Record<'time' | 'title' | 'address', string>): ReactNode {
+  return (
+    <Column>
+      <Text type="display" color="onNavy">
+        {time}
+      </Text>
+      <Text type="lead" color="onNavy">
+        {title}
+      </Text>
+      <Text type="secondary" color="onNavyMuted">
+        {address}
+      </Text>
+    </Column>
+  );
+});
 
 interface Props {
   tripId: string;
@@ -45,19 +65,15 @@ export function CurrentTripCard({ tripId, format }: Props): ReactNode {
             </SectionLabel>
             <Chip {...onNavy(STATUS_CHIPS[trip.status])} />
           </Row>
-          <Column>
-            <Text type="display" color="onNavy">
-              {format.time(tripTime(trip))}
-            </Text>
-            <Text type="lead" color="onNavy">
-              {dotted(passengerLabel(trip), trip.pickupCity)}
-            </Text>
-            <Text type="secondary" color="onNavyMuted">
-              {nextTarget(trip.status) === 'pickup'
+          <TripSummary
+            time={format.time(tripTime(trip))}
+            title={dotted(passengerLabel(trip), trip.pickupCity)}
+            address={
+              nextTarget(trip.status) === 'pickup'
                 ? trip.pickupAddress
-                : `To ${trip.dropoffAddress}`}
-            </Text>
-          </Column>
+                : `To ${trip.dropoffAddress}`
+            }
+          />
           <StageProgress trip={trip} />
           <WaitClock trip={trip} />
           <FlightLine trip={trip} />

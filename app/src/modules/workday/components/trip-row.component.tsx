@@ -29,25 +29,24 @@ export const TripRow = memo(function TripRow({
   const [digits, ...suffixes] = format.time(tripTime(trip)).split(' ');
   return (
     <Touchable onPress={() => navigate('TripDetail', { tripId: trip.id })}>
-      <Card>
-        <Row>
-          <Column style={styles.time}>
-            <Text type="heading">{digits}</Text>
-            {suffixes.length > 0 && (
-              <Text type="secondary" color="muted">
-                {suffixes.join(' ')}
-              </Text>
-            )}
+      <Card style={styles.card}>
+        {' '}
+        <Column style={styles.time}>
+          <Text type="heading">{digits}</Text>
+          {suffixes.length > 0 && (
+            <Text type="secondary" color="muted">
+              {suffixes.join(' ')}
+            </Text>
+          )}
+        </Column>
+        <Row fill spread style={styles.summary}>
+          <Column style={styles.names}>
+            <Text type="strong">{passengerLabel(trip)}</Text>
+            <Text type="secondary" color="muted">
+              {dotted(trip.pickupCity ?? trip.pickupAddress, stopsText(trip))}
+            </Text>
           </Column>
-          <Row fill spread style={styles.summary}>
-            <Column style={styles.names}>
-              <Text type="strong">{passengerLabel(trip)}</Text>
-              <Text type="secondary" color="muted">
-                {dotted(trip.pickupCity ?? trip.pickupAddress, stopsText(trip))}
-              </Text>
-            </Column>
-            <Chip {...STATUS_CHIPS[trip.status]} />
-          </Row>
+          <Chip {...STATUS_CHIPS[trip.status]} />
         </Row>
       </Card>
     </Touchable>
@@ -55,6 +54,7 @@ export const TripRow = memo(function TripRow({
 });
 
 const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   time: { minWidth: 66 },
   summary: { rowGap: SPACE.xs },
   names: { flexShrink: 1 },
