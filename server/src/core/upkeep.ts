@@ -4,7 +4,21 @@ import { endpoint, whenDone } from './http/endpoint';
 import { pruneRateLimits } from './rate-limit';
 import type { ServerModule } from './server-module';
 
-/** The health check, and the daily pruning of every other module's old rows. */
+const PRUNE_JOB = 'prune';
+// Far above the timeouts of every job but pruning, so only a dead process holds a lock this long.
+const JOB_LOCK_TIMEOUT = '5 minutes';
+
+/** graphile-worker itself unlocks a dead process's jobs only after 4 hours. */
+async function unlockAbandonedJobs(db: DataSource): Promise<void> {
+  await db.query(
+    `SELECT graphile_worker.force_unlock_workers(array_agg(locked_by))
+     FROM graphile_worker.jobs
+     WHERE locked_at < now() - $1::interval AND task_identifier <> $2`,
+    [JOB_LOCK_TIMEOUT, PRUNE_JOB],
+  );
+}
+
+/** The health check, job recovery, and the daily pruning of every other module's old rows. */
 export function upkeepModule(
   db: DataSource,
   modules: ServerModule[],
@@ -22,6 +36,13 @@ export function upkeepModule(
         () => whenDone(db.query('SELECT')),
       ),
     ],
-    jobs: [{ name: 'prune', schedule: '17 8 * * *', run: prune }],
+    jobs: [
+      { name: PRUNE_JOB, schedule: '17 8 * * *', run: prune },
+      {
+        name: 'unlock_abandoned_jobs',
+        schedule: '* * * * *',
+        run: () => unlockAbandonedJobs(db),
+      },
+    ],
   };
 }
