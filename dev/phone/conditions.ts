@@ -16,6 +16,7 @@ export interface Conditions extends LocationAccess, Habits {
   /** How long a requested fix takes. */
   gpsLatencyMs: number;
   notifications: NotificationAccess;
+  exactAlarms: boolean;
   canText: boolean;
   photosAllowed: boolean;
 }
@@ -33,6 +34,7 @@ export const USUAL_CONDITIONS: Conditions = {
   precise: true,
   batteryRestricted: false,
   notifications: 'granted',
+  exactAlarms: true,
   canText: true,
   photosAllowed: true,
   languageTag: 'en-US',

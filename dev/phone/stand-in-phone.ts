@@ -113,6 +113,7 @@ export class StandInPhone {
     return {
       readLocation: async () => ({ ...now() }),
       readNotifications: async () => now().notifications,
+      canScheduleExactAlarms: async () => now().exactAlarms,
       requestLocation: async () => {
         if (now().grant === 'askable') this.set({ grant: 'always' });
       },

@@ -55,6 +55,7 @@ const SETTINGS: Control[] = [
       ['granted', 'Allowed'],
     ],
   ],
+  ['exactAlarms', 'Alarms (Android)', either('Denied', 'Allowed')],
   ['photosAllowed', 'Camera and photos', either('Denied', 'Allowed')],
   ['servicesOn', 'Location services', OFF_ON],
   ['precise', 'Precise location', OFF_ON],

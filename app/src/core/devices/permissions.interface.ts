@@ -9,7 +9,8 @@ export interface LocationAccess {
 
 export type NotificationAccess = 'askable' | 'denied' | 'granted';
 
-export type SettingsPage = 'app' | 'notifications' | 'location' | 'battery';
+export type SettingsPage =
+  'app' | 'notifications' | 'alarms' | 'location' | 'battery';
 
 export interface Permissions {
   readLocation(): Promise<LocationAccess>;
@@ -17,5 +18,7 @@ export interface Permissions {
   requestLocation(): Promise<void>;
   readNotifications(): Promise<NotificationAccess>;
   requestNotifications(): Promise<NotificationAccess>;
+  /** Without this permission, Android may show a scheduled notification up to an hour late. */
+  canScheduleExactAlarms(): Promise<boolean>;
   openSettings(page: SettingsPage): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { Linking, Platform } from 'react-native';
 import BackgroundGeolocation from 'react-native-background-geolocation';
 import {
+  canScheduleExactAlarms,
   checkMultiple,
   checkNotifications,
   openSettings,
@@ -27,6 +28,7 @@ const FIRST_API_WITH_NOTIFICATION_PROMPT = 33;
 const SETTINGS_PAGES: Record<SettingsPage, () => Promise<void>> = {
   app: () => openSettings('application'),
   notifications: () => openSettings('notifications'),
+  alarms: () => openSettings('alarms'),
   location: () =>
     Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS'),
   battery: () =>
@@ -73,6 +75,8 @@ export const androidPermissions: Permissions = {
     await noteAnswer('notifications', status);
     return readNotifications();
   },
+
+  canScheduleExactAlarms,
 
   openSettings: page => SETTINGS_PAGES[page](),
 };

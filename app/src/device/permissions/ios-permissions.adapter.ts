@@ -62,6 +62,9 @@ export const iosPermissions: Permissions = {
     return ACCESS[status];
   },
 
+  // iOS needs no permission to show a scheduled notification on time.
+  canScheduleExactAlarms: async () => true,
+
   // iOS lets an app link only to its own settings.
   openSettings: page =>
     openSettings(page === 'notifications' ? 'notifications' : 'application'),

@@ -155,6 +155,16 @@ describe('on Android', () => {
     expect(await androidPermissions.readNotifications()).toBe('denied');
   });
 
+  it('reports that exact alarms are not allowed', async () => {
+    System.canScheduleExactAlarms.mockResolvedValueOnce(false);
+    expect(await androidPermissions.canScheduleExactAlarms()).toBe(false);
+  });
+
+  it('opens the settings page for alarms', async () => {
+    await androidPermissions.openSettings('alarms');
+    expect(System.openSettings).toHaveBeenCalledWith('alarms');
+  });
+
   it("opens the system's own page for location", async () => {
     await androidPermissions.openSettings('location');
     expect(Linking.sendIntent).toHaveBeenCalledWith(

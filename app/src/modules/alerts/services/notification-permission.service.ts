@@ -4,12 +4,14 @@ import type { Shift } from '../../../core/shift';
 
 export class NotificationPermission {
   readonly access = new Observable<NotificationAccess>('granted');
+  readonly exactAlarmsAllowed = new Observable(true);
 
   constructor(private readonly shift: Shift) {
     const { permissions, presence } = shift.devices;
-    const check = shift.errand(async () =>
-      this.access.set(await permissions.readNotifications()),
-    );
+    const check = shift.errand(async () => {
+      this.access.set(await permissions.readNotifications());
+      this.exactAlarmsAllowed.set(await permissions.canScheduleExactAlarms());
+    });
     // The driver may be back from Settings.
     shift.onEnd(presence.onChange(() => void check.run()));
     void check.run();
