@@ -259,4 +259,6 @@ test('the panel follows dispatch, and says why a card cannot be charged', async 
   await till.change({ prepaidMinor: 0 });
   await expect(phone.text(/^Card payments are not set up/)).toBeVisible();
   await expect(phone.button('Charge card on file')).toHaveCount(0);
+  // A refetch may still be in the handler, which fails if the page closes first.
+  await page.unrouteAll({ behavior: 'wait' });
 });
