@@ -103,7 +103,8 @@ export function TripListFrame({
           </Column>
         )}
         initialNumToRender={above ? 6 : 8}
-        windowSize={3}
+        // A stage can resize the card above, which moves every mounted row.
+        windowSize={above ? 3 : 5}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Column gap="md">
@@ -124,6 +125,7 @@ export function TripListFrame({
         ListFooterComponent={below}
         ListFooterComponentStyle={styles.row}
         onEndReached={onEndReached}
+        onEndReachedThreshold={1}
         refreshControl={
           <RefreshControl
             refreshing={refreshing}
