@@ -48,6 +48,7 @@ function Handle(): ReactNode {
   return <View style={useStyles().handle} />;
 }
 
+/** Not a `BottomSheetModal`, whose providers would have to wrap the app and load at launch. */
 export function SheetOverlay({
   title,
   children,
@@ -110,7 +111,6 @@ export function SheetOverlay({
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-
           topInset={top + SPACE.sm}
           enablePanDownToClose={!locked}
           keyboardBlurBehavior="restore"
