@@ -5,40 +5,13 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Landau</title>
     <link rel="icon" href="/mark.svg" />
-    <!-- A phone has the fonts installed with the app. -->
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../../app/assets/fonts/Inter-Regular.ttf"
-    />
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../../app/assets/fonts/Inter-Medium.ttf"
-    />
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../../app/assets/fonts/Inter-SemiBold.ttf"
-    />
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../../app/assets/fonts/Inter-Bold.ttf"
-    />
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../../node_modules/@react-native-vector-icons/ionicons/fonts/Ionicons.ttf"
-    />
   </head>
   <body>
     <div id="root"></div>
+    <script>
+      // A phone has the fonts installed, so its first screen never waits for them.
+      document.fonts.forEach(font => font.load());
+    </script>
     <script type="module" src="./phone.entry.tsx"></script>
   </body>
 </html>
