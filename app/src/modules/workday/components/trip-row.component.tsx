@@ -30,7 +30,6 @@ export const TripRow = memo(function TripRow({
   return (
     <Touchable onPress={() => navigate('TripDetail', { tripId: trip.id })}>
       <Card style={styles.card}>
-        {' '}
         <Column style={styles.time}>
           <Text type="heading">{digits}</Text>
           {suffixes.length > 0 && (
