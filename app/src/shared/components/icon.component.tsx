@@ -1,5 +1,5 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { useColors, type ColorName } from '../theme';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
@@ -11,7 +11,11 @@ interface Props {
 }
 
 /** Always decoration: the text or control around it carries the meaning. */
-export function Icon({ name, color = 'ink', size = 20 }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  color = 'ink',
+  size = 20,
+}: Props): ReactNode {
   return (
     <Ionicons
       name={name}
@@ -21,4 +25,4 @@ export function Icon({ name, color = 'ink', size = 20 }: Props): ReactNode {
       aria-hidden
     />
   );
-}
+});

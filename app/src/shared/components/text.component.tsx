@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { TYPE, useColors, type ColorName, type TypeName } from '../theme';
 
@@ -22,7 +22,7 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   type = 'body',
   color = 'ink',
   centered,
@@ -41,4 +41,4 @@ export function Text({
       {...rest}
     />
   );
-}
+});

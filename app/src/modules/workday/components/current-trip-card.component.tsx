@@ -21,30 +21,26 @@ import { WaitClock } from '../../trip-log/components/wait-clock.component';
 import { useTrip } from '../../trips/hooks/use-trip.hook';
 import { onNavy, STATUS_CHIPS, tripTime } from '../../trips/trip-text';
 
-const TripSummary = memo(function TripSummary({
-  time,
-  title,
-  address,
-}: Record<'time' | 'title' | 'address', string>): ReactNode {
-  return (
-    <Column>
-      <Text type="display" color="onNavy">
-        {time}
-      </Text>
-      <Text type="lead" color="onNavy">
-        {title}
-      </Text>
-      <Text type="secondary" color="onNavyMuted">
-        {address}
-      </Text>
-    </Column>
-  );
-});
-
 interface Props {
   tripId: string;
   format: Format;
 }
+
+const NavigateButton = memo(function NavigateButton({
+  tripId,
+}: Pick<Props, 'tripId'>): ReactNode {
+  const styles = useStyles();
+  const { navigate } = useStack();
+  return (
+    <Touchable
+      aria-label="Navigate"
+      style={styles.navigate}
+      onPress={() => navigate('Navigate', { tripId })}
+    >
+      <Icon name="navigate" color="onNavy" size={22} />
+    </Touchable>
+  );
+});
 
 export function CurrentTripCard({ tripId, format }: Props): ReactNode {
   const styles = useStyles();
@@ -65,28 +61,26 @@ export function CurrentTripCard({ tripId, format }: Props): ReactNode {
             </SectionLabel>
             <Chip {...onNavy(STATUS_CHIPS[trip.status])} />
           </Row>
-          <TripSummary
-            time={format.time(tripTime(trip))}
-            title={dotted(passengerLabel(trip), trip.pickupCity)}
-            address={
-              nextTarget(trip.status) === 'pickup'
+          <Column>
+            <Text type="display" color="onNavy">
+              {format.time(tripTime(trip))}
+            </Text>
+            <Text type="lead" color="onNavy">
+              {dotted(passengerLabel(trip), trip.pickupCity)}
+            </Text>
+            <Text type="secondary" color="onNavyMuted">
+              {nextTarget(trip.status) === 'pickup'
                 ? trip.pickupAddress
-                : `To ${trip.dropoffAddress}`
-            }
-          />
+                : `To ${trip.dropoffAddress}`}
+            </Text>
+          </Column>
           <StageProgress trip={trip} />
           <WaitClock trip={trip} />
           <FlightLine trip={trip} />
         </Column>
       </Touchable>
       <Row>
-        <Touchable
-          aria-label="Navigate"
-          style={styles.navigate}
-          onPress={() => navigate('Navigate', { tripId: trip.id })}
-        >
-          <Icon name="navigate" color="onNavy" size={22} />
-        </Touchable>
+        <NavigateButton tripId={tripId} />
         <StageButton trip={trip} look="onNavy" style={styles.stage} />
       </Row>
     </Card>
