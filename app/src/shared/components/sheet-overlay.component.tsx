@@ -105,7 +105,7 @@ export function SheetOverlay({
 
   return (
     <Portal handleOnUnmount={animateAndRemove}>
-      <GestureHandlerRootView key={key} style={styles.overlay}>
+      <GestureHandlerRootView key={key} style={StyleSheet.absoluteFill}>
         <BottomSheet
           ref={sheet}
           accessible={false}
@@ -145,7 +145,6 @@ export function SheetOverlay({
 }
 
 const useStyles = themedStyles(colors => ({
-  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
