@@ -8,10 +8,15 @@ export async function advanceUserFeeds(
   manager: EntityManager,
   userIds: string[],
 ): Promise<{ userId: string; feedVersion: number }[]> {
+  // A separate statement: an UPDATE whose snapshot predates the lock can deadlock on an old row version.
+  await manager.query(
+    'SELECT FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE',
+    [userIds],
+  );
   return manager.query(
     `WITH advanced AS (
        UPDATE users SET "feedVersion" = ${nextVersionSql('"feedVersion"')}
-       WHERE id IN (SELECT id FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE)
+       WHERE id = ANY($1)
        RETURNING id, "feedVersion", ${wakeSql('id::text')}
      )
      SELECT id AS "userId", "feedVersion" FROM advanced`,
