@@ -2,12 +2,15 @@ import { expect, test } from './support/fixtures';
 
 const BACKDROP_POINT = [200, 150] as const;
 
-test.beforeEach(async ({ phone, fleet, driver }) => {
+test.beforeEach(async ({ phone, page, fleet, driver }) => {
   await fleet.addTrip(driver);
   await phone.signIn(driver);
   await phone.button('Decline').click();
-  // Waits until the sheet has stopped moving.
-  await phone.button('Keep offer').hover();
+  // The backdrop reaches this opacity only when the sheet is fully open.
+  await expect(page.getByLabel('Dismiss', { exact: true })).toHaveCSS(
+    'opacity',
+    '0.5',
+  );
 });
 
 test('a tap on the backdrop closes a sheet', async ({ phone, page }) => {
